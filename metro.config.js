@@ -1,0 +1,3 @@
+require('./config/assertProductionVariables')();
+
+module.exports = require('./config/createMetroConfig')(__dirname);
