@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/services/ServicesContext';
+import { colors, textStyles } from '@/theme';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+interface StackScreenProps {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Drawn behind the header and the content. */
+  background?: ReactNode;
+  /** `banner` and `inset` end above the home indicator; `none` lets a map fill the screen. */
+  footer?: 'banner' | 'inset' | 'none';
+  children: ReactNode;
+}
+
+/** Longer titles are set smaller, so that two lines hold them. */
+const MAX_LARGE_TITLE_LENGTH = 9;
+
+/** The frame of a screen that is pushed on the stack. */
+export function StackScreen({
+  title = '',
+  subtitle,
+  actions,
+  background,
+  footer = 'banner',
+  children,
+}: StackScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { AdBanner } = useServices();
+  const isTitleLong = Boolean(actions) && title.length > MAX_LARGE_TITLE_LENGTH;
+
+  return (
+    <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top }}>
+      {background}
+      <View className="min-h-16 flex-row items-center gap-2 px-4 py-1.5">
+        <RoundButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View className="flex-1 pl-0.5">
+          {title !== '' && (
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={isTitleLong && { fontSize: textStyles.body.fontSize, lineHeight: 19 }}
+            >
+              {title}
+            </AppText>
+          )}
+          {subtitle && (
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              color={background ? colors.foreground : colors.muted}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      <View className="flex-1">{children}</View>
+      {footer !== 'none' && (
+        <View className="bg-canvas" style={{ paddingBottom: insets.bottom }}>
+          {footer === 'banner' && <AdBanner />}
+        </View>
+      )}
+    </View>
+  );
+}

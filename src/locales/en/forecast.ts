@@ -1,0 +1,52 @@
+import type { forecast as ja } from '../ja/forecast';
+
+export const forecast: typeof ja = {
+  tabs: {
+    short: '84h',
+    extended: '14-day',
+    windMap: 'Wind Map',
+    observations: 'Observations',
+    radar: 'Rain Radar',
+  },
+  addBookmark: 'Add to My Course',
+  removeBookmark: 'Remove from My Course',
+  bookmarkAdded: 'Added to My Course',
+  bookmarkRemoved: 'Removed from My Course',
+  stepLabel: 'Forecast step',
+  stepHours: '{{hours}}h',
+  chartTitle: 'Temperature and wind',
+  chartLabel: 'Temperature and wind chart. From {{min}} to {{max}}, wind up to {{wind}}.',
+  columns: {
+    time: 'Time',
+    weather: 'Sky',
+    temperature: 'Temp',
+    precipitation: 'mm',
+    probability: 'Rain %',
+    wind: '{{unit}}',
+  },
+  hourSuffix: ':00',
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+  rowLabel:
+    '{{time}}, {{symbol}}, {{temperature}}, rain {{precipitation}} mm, chance {{probability}}%, wind {{direction}} {{wind}}',
+  dayLabel: '{{date}}, {{symbol}}, high {{high}}, low {{low}}, {{rating}}',
+  fallbackModel: 'From here: overseas model (ECMWF)',
+  extendedNotice:
+    'The 14-day forecast comes from an overseas model. Its content and accuracy differ from the 84-hour forecast.',
+  issuedAt: 'Issued {{time}}',
+  fetchedAt: 'Retrieved {{time}}',
+  hourlyTitle: 'Hour by hour',
+  radarShortcut: 'Rain Radar',
+  noCurrentWeather: 'No forecast for now',
+  expiredTitle: 'The saved forecast has run out',
+  expiredMessage: 'Refresh it when you have a signal.',
+  metrics: {
+    title: 'This hour',
+    probability: 'Chance of rain',
+    apparentTemperature: 'Feels like',
+    humidity: 'Humidity',
+    gust: 'Gusts',
+  },
+  closedNotice: 'This course has closed.',
+  remoteOffice: 'The municipal office is in {{city}}, so this forecast is for {{city}}.',
+};
