@@ -1,0 +1,63 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { CollapsingHeader } from '@/hooks/useCollapsingHeader';
+
+const ESTIMATED_TOOLBAR_HEIGHT = 56;
+
+interface CollapsingLayoutProps {
+  header: CollapsingHeader;
+  /** Scrolls away. Touches pass through it to the list. */
+  hero: ReactNode;
+  /** A button over the hero's bottom right corner. */
+  heroAction?: ReactNode;
+  /** Follows the hero up and then stays. */
+  toolbar: ReactNode;
+  /** A list that starts with `header.height` of empty space, or any content once collapsed. */
+  children: ReactNode;
+}
+
+export function CollapsingLayout({
+  header,
+  hero,
+  heroAction,
+  toolbar,
+  children,
+}: CollapsingLayoutProps): ReactElement {
+  const { height, setHeight, progress } = header;
+  const [toolbarHeight, setToolbarHeight] = useState(ESTIMATED_TOOLBAR_HEIGHT);
+  const collapseStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -progress.get() * height }],
+  }));
+
+  return (
+    <View className="flex-1 overflow-hidden">
+      <Animated.View style={[styles.header, collapseStyle]}>
+        <View
+          className="px-4 pb-6 pt-3"
+          style={styles.touchableChildren}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          <View style={styles.untouchable}>{hero}</View>
+          {heroAction && <View className="absolute bottom-6 right-4">{heroAction}</View>}
+        </View>
+        <View
+          className="gap-2 pb-2.5 pt-0.5"
+          onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
+        >
+          {toolbar}
+        </View>
+      </Animated.View>
+      <View className="flex-1" style={{ marginTop: toolbarHeight }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, width: '100%', zIndex: 1, pointerEvents: 'box-none' },
+  touchableChildren: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+});

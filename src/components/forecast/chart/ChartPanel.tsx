@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ForecastSet, ForecastStep } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { Target } from '@/domain/target';
+
+import { IssueTime } from '../IssueTime';
+import { CHART_LAYOUT } from './chartLayout';
+import { ForecastChart } from './ForecastChart';
+
+interface ChartPanelProps {
+  /** Undefined while loading. */
+  forecast: ForecastSet | undefined;
+  steps: ForecastStep[];
+  target: Target;
+  control?: ReactNode;
+}
+
+export function ChartPanel({ forecast, steps, target, control }: ChartPanelProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Panel className="mb-2.5 gap-2 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2 px-3">
+        <View className="min-h-11 min-w-28 flex-1 justify-center pl-1">
+          <AppText role="heading" weight="bold">
+            {t('forecast.chartTitle')}
+          </AppText>
+          {forecast && <IssueTime forecast={forecast} />}
+        </View>
+        {control}
+      </View>
+      {forecast ? (
+        <ForecastChart steps={steps} target={target} />
+      ) : (
+        <View className="px-3" style={{ height: CHART_LAYOUT.height }}>
+          <Skeleton className="grow rounded-chip" />
+        </View>
+      )}
+    </Panel>
+  );
+}

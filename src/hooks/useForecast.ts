@@ -1,0 +1,22 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { createCachedQuery } from '@/api/cachedQuery';
+import { createForecastRequest } from '@/api/forecast';
+import type { ForecastModel, ForecastSet } from '@/api/types';
+import type { TargetKey } from '@/domain/target';
+import { MINUTE_MS } from '@/domain/time';
+import { useServices } from '@/services/ServicesContext';
+
+const FORECAST_MAX_AGE_MS = 30 * MINUTE_MS;
+
+export type ForecastQuery = UseQueryResult<ForecastSet>;
+
+export function useForecast(
+  target: TargetKey,
+  model: ForecastModel,
+  { enabled = true }: { enabled?: boolean } = {},
+): ForecastQuery {
+  const { api } = useServices();
+  const request = createForecastRequest(target, model);
+  return useQuery({ ...createCachedQuery(api, request, FORECAST_MAX_AGE_MS), enabled });
+}
