@@ -1,11 +1,56 @@
+"""Records the results of sources and jobs. A recording error is logged, never raised."""
+
 import logging
+from datetime import timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from operations.alerts import send_pending_alert
+from operations.models import ComponentStatus
+from operations.redaction import describe_error
+
+# A healthy source is written at most this often, however many requests it serves.
+SUCCESS_WRITE_INTERVAL = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)
 
 
 def record_success(name: str) -> None:
-    logger.debug("Source %s succeeded", name)
+    try:
+        send_pending_alert(_store_success(name))
+    except Exception:
+        logger.exception("Could not record a success of %s", name)
 
 
 def record_failure(name: str, error: BaseException) -> None:
-    logger.warning("Source %s failed: %s", name, error)
+    try:
+        logger.warning("%s failed: %s", name, describe_error(error))
+        send_pending_alert(_store_failure(name, error))
+    except Exception:
+        logger.exception("Could not record a failure of %s", name)
+
+
+@transaction.atomic
+def _store_success(name: str) -> ComponentStatus:
+    now = timezone.now()
+    status, _ = ComponentStatus.objects.get_or_create(name=name)
+    is_recent = status.last_success_at and now - status.last_success_at < SUCCESS_WRITE_INTERVAL
+    if status.failure_count or not is_recent:
+        status.last_success_at = now
+        status.first_failure_at = None
+        status.failure_count = 0
+        status.save(update_fields=["last_success_at", "first_failure_at", "failure_count"])
+    return status
+
+
+@transaction.atomic
+def _store_failure(name: str, error: BaseException) -> ComponentStatus:
+    now = timezone.now()
+    status, _ = ComponentStatus.objects.select_for_update().get_or_create(name=name)
+    status.last_failure_at = now
+    status.first_failure_at = status.first_failure_at or now
+    status.failure_count += 1
+    status.last_error = describe_error(error)
+    status.save()
+    return status
