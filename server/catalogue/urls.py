@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from catalogue.views import CatalogueVersionView, CatalogueView
+
+urlpatterns = [
+    path("catalogue", CatalogueView.as_view()),
+    path("catalogue/version", CatalogueVersionView.as_view()),
+]
