@@ -1,6 +1,16 @@
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+
+from catalogue.geography import Position
+from catalogue.validation import (
+    normalize_reading,
+    validate_course,
+    validate_hole,
+    validate_single_line,
+)
 
 # The JMA MSM grid. One location outside it makes the source reject a whole forecast batch.
 LATITUDE_RANGE = (22.4, 47.6)
@@ -10,6 +20,8 @@ LONGITUDE_VALIDATORS = [
     MinValueValidator(LONGITUDE_RANGE[0]),
     MaxValueValidator(LONGITUDE_RANGE[1]),
 ]
+MIN_PAR = 3
+MAX_PAR = 7
 
 
 class CatalogueVersion(models.Model):
@@ -33,6 +45,7 @@ class Prefecture(models.Model):
 
     class Meta:
         ordering = ["code"]
+        verbose_name = verbose_name_plural = "都道府県"
 
     def __str__(self) -> str:
         return self.name
@@ -57,56 +70,140 @@ class Municipality(models.Model):
 
 class Course(models.Model):
     class Status(models.TextChoices):
-        DRAFT = "draft"
-        PUBLISHED = "published"
-        CLOSED = "closed"
+        DRAFT = "draft", "下書き"
+        PUBLISHED = "published", "公開"
+        CLOSED = "closed", "閉鎖"
 
     # Bookmarks on phones refer to the id, so it never changes and is never reused.
-    id = models.CharField(primary_key=True, max_length=16)
-    status = models.CharField(max_length=16, choices=Status, default=Status.DRAFT)
-    name = models.CharField(max_length=100)
-    name_kana = models.CharField(max_length=200)
-    name_en = models.CharField(max_length=200)
-    prefecture = models.ForeignKey(Prefecture, models.PROTECT, related_name="courses")
-    address = models.CharField(max_length=200, null=True, blank=True)  # noqa: DJ001
-    lat = models.FloatField(validators=LATITUDE_VALIDATORS)
-    lon = models.FloatField(validators=LONGITUDE_VALIDATORS)
-    entrance_lat = models.FloatField(null=True, blank=True, validators=LATITUDE_VALIDATORS)
-    entrance_lon = models.FloatField(null=True, blank=True, validators=LONGITUDE_VALIDATORS)
+    id = models.CharField("コースID", primary_key=True, max_length=16, blank=True)
+    status = models.CharField("状態", max_length=16, choices=Status, default=Status.DRAFT)
+    name = models.CharField("コース名", max_length=100, validators=[validate_single_line])
+    # clean() requires both names unless the course is a draft.
+    name_kana = models.CharField("よみがな", max_length=200, blank=True)
+    name_en = models.CharField(
+        "英語名", max_length=200, blank=True, validators=[validate_single_line]
+    )
+    prefecture = models.ForeignKey(
+        Prefecture, models.PROTECT, related_name="courses", verbose_name="都道府県"
+    )
+    address = models.CharField(  # noqa: DJ001
+        "住所", max_length=200, null=True, blank=True, validators=[validate_single_line]
+    )
+    lat = models.FloatField("緯度")
+    lon = models.FloatField("経度")
+    entrance_lat = models.FloatField("入口緯度", null=True, blank=True)
+    entrance_lon = models.FloatField("入口経度", null=True, blank=True)
     bounds = ArrayField(
         models.FloatField(), size=4, null=True, blank=True, help_text="south, west, north, east"
     )
     osm_ref = models.CharField(max_length=40, null=True, blank=True, unique=True)
+    # The refresh fills the entrance once, so an entrance that staff have cleared stays empty.
+    had_entrance = models.BooleanField(default=False, editable=False)
+    # A rejected draft stays stored, so that the refresh does not file it again.
+    is_rejected = models.BooleanField(default=False, editable=False)
 
     class Meta:
         ordering = ["id"]
+        verbose_name = verbose_name_plural = "コース"
 
     def __str__(self) -> str:
         return self.name
+
+    def save(self, *args: Any, **kwargs: Any) -> None:
+        if not self.id:
+            self.id = _get_next_course_id()
+            kwargs["force_insert"] = True
+        self.had_entrance |= self.entrance_lat is not None
+        super().save(*args, **kwargs)
+
+    def clean(self) -> None:
+        self.name_kana = normalize_reading(self.name_kana)
+        validate_course(self)
+        if self.bounds:
+            # Bounds that a corrected center has left would frame the wrong area on the map.
+            south, west, north, east = self.bounds
+            if (
+                self.lat
+                and self.lon
+                and not (south <= self.lat <= north and west <= self.lon <= east)
+            ):
+                self.bounds = None
 
     @property
     def is_closed(self) -> bool:
         return self.status == self.Status.CLOSED
 
+    @property
+    def is_draft(self) -> bool:
+        return self.status == self.Status.DRAFT
+
+    @property
+    def center(self) -> Position:
+        return Position(self.lat, self.lon)
+
+
+def _get_next_course_id() -> str:
+    numbered_courses = Course.objects.filter(id__regex=r"^c\d{5}$")
+    last_id = numbered_courses.aggregate(last_id=models.Max("id", default="c00000"))["last_id"]
+    return f"c{int(last_id[1:]) + 1:05}"
+
 
 class Hole(models.Model):
-    course = models.ForeignKey(Course, models.CASCADE, related_name="holes")
-    section = models.CharField(max_length=40, null=True, blank=True)  # noqa: DJ001
-    number = models.PositiveSmallIntegerField(
-        validators=[MinValueValidator(1), MaxValueValidator(27)]
+    course = models.ForeignKey(Course, models.CASCADE, related_name="holes", verbose_name="コース")
+    section = models.CharField(  # noqa: DJ001
+        "区分", max_length=40, null=True, blank=True, validators=[validate_single_line]
     )
-    par = models.PositiveSmallIntegerField(null=True, blank=True)
-    tee_lat = models.FloatField(validators=LATITUDE_VALIDATORS)
-    tee_lon = models.FloatField(validators=LONGITUDE_VALIDATORS)
-    green_lat = models.FloatField(validators=LATITUDE_VALIDATORS)
-    green_lon = models.FloatField(validators=LONGITUDE_VALIDATORS)
+    number = models.PositiveSmallIntegerField(
+        "ホール番号", validators=[MinValueValidator(1), MaxValueValidator(27)]
+    )
+    par = models.PositiveSmallIntegerField(
+        "パー",
+        null=True,
+        blank=True,
+        validators=[MinValueValidator(MIN_PAR), MaxValueValidator(MAX_PAR)],
+    )
+    tee_lat = models.FloatField("ティー緯度")
+    tee_lon = models.FloatField("ティー経度")
+    green_lat = models.FloatField("グリーン緯度")
+    green_lon = models.FloatField("グリーン経度")
 
     class Meta:
+        verbose_name = verbose_name_plural = "ホール"
         constraints = [
             models.UniqueConstraint(
-                fields=["course", "section", "number"], nulls_distinct=False, name="unique_hole"
+                fields=["course", "section", "number"],
+                nulls_distinct=False,
+                # Lets one form swap the numbers of two holes.
+                deferrable=models.Deferrable.DEFERRED,
+                name="unique_hole",
+                violation_error_message="このコースには、同じ区分と番号のホールがあります。",
             )
         ]
 
     def __str__(self) -> str:
-        return f"{self.section or ''} {self.number}".strip()
+        return f"{self.section or ''} {self.number}番".strip()
+
+    def clean(self) -> None:
+        validate_hole(self)
+
+    @property
+    def tee(self) -> Position:
+        return Position(self.tee_lat, self.tee_lon)
+
+    @property
+    def green(self) -> Position:
+        return Position(self.green_lat, self.green_lon)
+
+
+class DeletedHole(models.Model):
+    """A hole that staff deleted, which the OpenStreetMap refresh must not add again."""
+
+    course = models.ForeignKey(Course, models.CASCADE, related_name="deleted_holes")
+    section = models.CharField(max_length=40, null=True)  # noqa: DJ001
+    number = models.PositiveSmallIntegerField()
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return f"{self.course_id} {self.section} {self.number}"

@@ -7,85 +7,240 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='CatalogueVersion',
+            name="CatalogueVersion",
             fields=[
-                ('id', models.PositiveSmallIntegerField(default=1, primary_key=True, serialize=False)),
-                ('changed_at', models.DateTimeField()),
+                (
+                    "id",
+                    models.PositiveSmallIntegerField(default=1, primary_key=True, serialize=False),
+                ),
+                ("changed_at", models.DateTimeField()),
             ],
         ),
         migrations.CreateModel(
-            name='Prefecture',
+            name="Prefecture",
             fields=[
-                ('code', models.PositiveSmallIntegerField(primary_key=True, serialize=False, validators=[django.core.validators.MinValueValidator(1), django.core.validators.MaxValueValidator(47)])),
-                ('name', models.CharField(max_length=20)),
-                ('name_kana', models.CharField(max_length=40)),
-                ('name_en', models.CharField(max_length=40)),
-                ('region', models.CharField(max_length=20)),
+                (
+                    "code",
+                    models.PositiveSmallIntegerField(
+                        primary_key=True,
+                        serialize=False,
+                        validators=[
+                            django.core.validators.MinValueValidator(1),
+                            django.core.validators.MaxValueValidator(47),
+                        ],
+                    ),
+                ),
+                ("name", models.CharField(max_length=20)),
+                ("name_kana", models.CharField(max_length=40)),
+                ("name_en", models.CharField(max_length=40)),
+                ("region", models.CharField(max_length=20)),
             ],
             options={
-                'ordering': ['code'],
+                "ordering": ["code"],
             },
         ),
         migrations.CreateModel(
-            name='Municipality',
+            name="Municipality",
             fields=[
-                ('code', models.CharField(max_length=6, primary_key=True, serialize=False)),
-                ('name', models.CharField(max_length=100)),
-                ('name_kana', models.CharField(max_length=200)),
-                ('name_en', models.CharField(max_length=200)),
-                ('office_lat', models.FloatField(validators=[django.core.validators.MinValueValidator(22.4), django.core.validators.MaxValueValidator(47.6)])),
-                ('office_lon', models.FloatField(validators=[django.core.validators.MinValueValidator(120.0), django.core.validators.MaxValueValidator(150.0)])),
-                ('prefecture', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='municipalities', to='catalogue.prefecture')),
+                ("code", models.CharField(max_length=6, primary_key=True, serialize=False)),
+                ("name", models.CharField(max_length=100)),
+                ("name_kana", models.CharField(max_length=200)),
+                ("name_en", models.CharField(max_length=200)),
+                (
+                    "office_lat",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(22.4),
+                            django.core.validators.MaxValueValidator(47.6),
+                        ]
+                    ),
+                ),
+                (
+                    "office_lon",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(120.0),
+                            django.core.validators.MaxValueValidator(150.0),
+                        ]
+                    ),
+                ),
+                (
+                    "prefecture",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="municipalities",
+                        to="catalogue.prefecture",
+                    ),
+                ),
             ],
             options={
-                'verbose_name_plural': 'municipalities',
-                'ordering': ['code'],
+                "verbose_name_plural": "municipalities",
+                "ordering": ["code"],
             },
         ),
         migrations.CreateModel(
-            name='Course',
+            name="Course",
             fields=[
-                ('id', models.CharField(max_length=16, primary_key=True, serialize=False)),
-                ('status', models.CharField(choices=[('draft', 'Draft'), ('published', 'Published'), ('closed', 'Closed')], default='draft', max_length=16)),
-                ('name', models.CharField(max_length=100)),
-                ('name_kana', models.CharField(max_length=200)),
-                ('name_en', models.CharField(max_length=200)),
-                ('address', models.CharField(blank=True, max_length=200, null=True)),
-                ('lat', models.FloatField(validators=[django.core.validators.MinValueValidator(22.4), django.core.validators.MaxValueValidator(47.6)])),
-                ('lon', models.FloatField(validators=[django.core.validators.MinValueValidator(120.0), django.core.validators.MaxValueValidator(150.0)])),
-                ('entrance_lat', models.FloatField(blank=True, null=True, validators=[django.core.validators.MinValueValidator(22.4), django.core.validators.MaxValueValidator(47.6)])),
-                ('entrance_lon', models.FloatField(blank=True, null=True, validators=[django.core.validators.MinValueValidator(120.0), django.core.validators.MaxValueValidator(150.0)])),
-                ('bounds', django.contrib.postgres.fields.ArrayField(base_field=models.FloatField(), blank=True, help_text='south, west, north, east', null=True, size=4)),
-                ('osm_ref', models.CharField(blank=True, max_length=40, null=True, unique=True)),
-                ('prefecture', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='courses', to='catalogue.prefecture')),
+                ("id", models.CharField(max_length=16, primary_key=True, serialize=False)),
+                (
+                    "status",
+                    models.CharField(
+                        choices=[
+                            ("draft", "Draft"),
+                            ("published", "Published"),
+                            ("closed", "Closed"),
+                        ],
+                        default="draft",
+                        max_length=16,
+                    ),
+                ),
+                ("name", models.CharField(max_length=100)),
+                ("name_kana", models.CharField(max_length=200)),
+                ("name_en", models.CharField(max_length=200)),
+                ("address", models.CharField(blank=True, max_length=200, null=True)),
+                (
+                    "lat",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(22.4),
+                            django.core.validators.MaxValueValidator(47.6),
+                        ]
+                    ),
+                ),
+                (
+                    "lon",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(120.0),
+                            django.core.validators.MaxValueValidator(150.0),
+                        ]
+                    ),
+                ),
+                (
+                    "entrance_lat",
+                    models.FloatField(
+                        blank=True,
+                        null=True,
+                        validators=[
+                            django.core.validators.MinValueValidator(22.4),
+                            django.core.validators.MaxValueValidator(47.6),
+                        ],
+                    ),
+                ),
+                (
+                    "entrance_lon",
+                    models.FloatField(
+                        blank=True,
+                        null=True,
+                        validators=[
+                            django.core.validators.MinValueValidator(120.0),
+                            django.core.validators.MaxValueValidator(150.0),
+                        ],
+                    ),
+                ),
+                (
+                    "bounds",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.FloatField(),
+                        blank=True,
+                        help_text="south, west, north, east",
+                        null=True,
+                        size=4,
+                    ),
+                ),
+                ("osm_ref", models.CharField(blank=True, max_length=40, null=True, unique=True)),
+                (
+                    "prefecture",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="courses",
+                        to="catalogue.prefecture",
+                    ),
+                ),
             ],
             options={
-                'ordering': ['id'],
+                "ordering": ["id"],
             },
         ),
         migrations.CreateModel(
-            name='Hole',
+            name="Hole",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('section', models.CharField(blank=True, max_length=40, null=True)),
-                ('number', models.PositiveSmallIntegerField(validators=[django.core.validators.MinValueValidator(1), django.core.validators.MaxValueValidator(27)])),
-                ('par', models.PositiveSmallIntegerField(blank=True, null=True)),
-                ('tee_lat', models.FloatField(validators=[django.core.validators.MinValueValidator(22.4), django.core.validators.MaxValueValidator(47.6)])),
-                ('tee_lon', models.FloatField(validators=[django.core.validators.MinValueValidator(120.0), django.core.validators.MaxValueValidator(150.0)])),
-                ('green_lat', models.FloatField(validators=[django.core.validators.MinValueValidator(22.4), django.core.validators.MaxValueValidator(47.6)])),
-                ('green_lon', models.FloatField(validators=[django.core.validators.MinValueValidator(120.0), django.core.validators.MaxValueValidator(150.0)])),
-                ('course', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='holes', to='catalogue.course')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("section", models.CharField(blank=True, max_length=40, null=True)),
+                (
+                    "number",
+                    models.PositiveSmallIntegerField(
+                        validators=[
+                            django.core.validators.MinValueValidator(1),
+                            django.core.validators.MaxValueValidator(27),
+                        ]
+                    ),
+                ),
+                ("par", models.PositiveSmallIntegerField(blank=True, null=True)),
+                (
+                    "tee_lat",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(22.4),
+                            django.core.validators.MaxValueValidator(47.6),
+                        ]
+                    ),
+                ),
+                (
+                    "tee_lon",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(120.0),
+                            django.core.validators.MaxValueValidator(150.0),
+                        ]
+                    ),
+                ),
+                (
+                    "green_lat",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(22.4),
+                            django.core.validators.MaxValueValidator(47.6),
+                        ]
+                    ),
+                ),
+                (
+                    "green_lon",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(120.0),
+                            django.core.validators.MaxValueValidator(150.0),
+                        ]
+                    ),
+                ),
+                (
+                    "course",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="holes",
+                        to="catalogue.course",
+                    ),
+                ),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('course', 'section', 'number'), name='unique_hole', nulls_distinct=False)],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("course", "section", "number"),
+                        name="unique_hole",
+                        nulls_distinct=False,
+                    )
+                ],
             },
         ),
     ]
