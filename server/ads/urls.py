@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ads.views import AdListView
+
+urlpatterns = [path("ads", AdListView.as_view())]

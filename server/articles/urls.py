@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+from articles.views import ArticleDetailView, ArticleListView
+
+urlpatterns = [
+    path("articles", ArticleListView.as_view()),
+    path("articles/<int:id>", ArticleDetailView.as_view()),
+    path("", include("images.urls")),
+]

@@ -1,0 +1,50 @@
+from django.utils import timezone
+
+from articles.importing.entries import EntryError, import_entry
+from articles.importing.images import FeedImageCopier
+from articles.importing.report import ImportReport, describe_source_error
+from articles.models import Feed
+from common.backoff import apply_backoff
+from common.locks import try_advisory_lock
+from operations.services import record_failure, record_success
+from sources.errors import SourceBackoffError, SourceError
+from sources.feeds import FeedEntry, fetch_feed
+
+
+def import_feed(feed: Feed) -> None:
+    """Add and update the feed's articles, and store the outcome on the feed. Deletes nothing."""
+    source_name = f"feed:{feed.id}"
+    feed_row = Feed.objects.filter(id=feed.id)
+    with try_advisory_lock(source_name) as is_acquired:
+        if not is_acquired:
+            return
+        try:
+            with apply_backoff(source_name):
+                entries = fetch_feed(feed.url)
+        except SourceBackoffError:
+            return
+        except SourceError as error:
+            feed_row.update(
+                last_checked_at=timezone.now(), last_result=describe_source_error(error)
+            )
+            record_failure(source_name, error)
+            return
+        report = _import_entries(feed, entries)
+        now = timezone.now()
+        feed_row.update(last_checked_at=now, last_success_at=now, last_result=report.format_text())
+        record_success(source_name)
+
+
+def _import_entries(feed: Feed, entries: list[FeedEntry]) -> ImportReport:
+    report = ImportReport()
+    copier = FeedImageCopier(feed, report)
+    # Of entries that share an id, the newest one stays.
+    newest_entries = {entry.id: entry for entry in reversed(entries)}
+    # Oldest first, so that articles with equal publish times keep the feed's order.
+    for entry in newest_entries.values():
+        try:
+            import_entry(feed, entry, copier, report)
+        except EntryError as error:
+            label = (entry.title or entry.url)[:100]
+            report.problems.append(f"「{label}」は取り込めません：{error}")
+    return report

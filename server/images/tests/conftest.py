@@ -1,0 +1,1 @@
+from images.tests.factories import temporary_storage  # noqa: F401
