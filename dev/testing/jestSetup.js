@@ -22,3 +22,9 @@ beforeEach(async () => {
   await require('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
 });
+
+// Importing moti reads React Native's deprecated SafeAreaView, which warns once for each test file.
+const warn = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
+};

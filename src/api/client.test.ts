@@ -1,0 +1,80 @@
+import { createStubAdapter } from '@dev/stub-server/axiosAdapter';
+import { createStubState } from '@dev/stub-server/state';
+import { AxiosError } from 'axios';
+import * as v from 'valibot';
+
+import { createApiClient } from './client';
+import { createForecastRequest } from './forecast';
+
+const forecastRequest = createForecastRequest(
+  { targetType: 'course', targetId: 'c00468' },
+  'short',
+);
+
+function createClient(fault) {
+  const stub = createStubState();
+  stub.faults = [{ pathPrefix: '/forecast', ...fault }];
+  return { stub, api: createApiClient('http://api.test', createStubAdapter(stub)) };
+}
+
+async function startBackoff(retryAfterSeconds) {
+  const { stub, api } = createClient({ kind: 'rate_limit', retryAfterSeconds });
+  await api.getJson(forecastRequest).catch(() => {});
+  stub.faults = [];
+  return { stub, api };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it.each([
+  ['dropped_connection', 'network'],
+  ['server_error', 'refused'],
+  ['truncated_body', 'invalidResponse'],
+  ['rate_limit', 'rateLimited'],
+])('reports %s as %s', async (kind, expectedKind) => {
+  const { api } = createClient({ kind });
+
+  await expect(api.getJson(forecastRequest)).rejects.toMatchObject({ kind: expectedKind });
+});
+
+it('reports a timeout like a missing connection', async () => {
+  const api = createApiClient('http://api.test', () =>
+    Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED)),
+  );
+
+  await expect(api.getJson(forecastRequest)).rejects.toMatchObject({ kind: 'network' });
+});
+
+describe('after a 429', () => {
+  it.each([
+    [undefined, 59_999],
+    [5, 59_999],
+    [120, 119_999],
+  ])('with Retry-After %s, sends no request after %d ms', async (retryAfterSeconds, elapsedMs) => {
+    const { stub, api } = await startBackoff(retryAfterSeconds);
+    jest.advanceTimersByTime(elapsedMs);
+
+    await api.getJson(forecastRequest).catch(() => {});
+
+    expect(stub.requestCounts['/forecast']).toBe(1);
+  });
+
+  it('requests again after 60 s', async () => {
+    const { api } = await startBackoff();
+    jest.advanceTimersByTime(60_000);
+
+    await expect(api.getJson(forecastRequest)).resolves.toMatchObject({ targetId: 'c00468' });
+  });
+
+  it('still requests from other sources', async () => {
+    const { api } = await startBackoff();
+
+    const frames = await api.getJson({
+      source: 'radar',
+      path: '/radar/frames',
+      schema: v.array(v.unknown()),
+    });
+
+    expect(frames).not.toHaveLength(0);
+  });
+});
