@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { colors } from '@/theme';
 
 const LABELS = { ja: 'サンプルデータ', en: 'Sample data' };
+const LENGTH = 78;
+const THICKNESS = 13;
 
-/** Marks every screen while the server reads invented weather from the stand-in. */
+/** Marks every screen, in its left margin, while the weather comes from the stand-in. */
 export function SampleDataMark(): ReactElement | null {
-  const insets = useSafeAreaInsets();
   const language = useLanguage();
   if (process.env.EXPO_PUBLIC_USES_SAMPLE_DATA !== 'true') return null;
 
   return (
-    <View style={[styles.mark, { top: insets.top }]}>
+    <View style={styles.mark}>
       <AppText weight="bold" color={colors.canvas} allowFontScaling={false} style={styles.label}>
         {LABELS[language]}
       </AppText>
@@ -26,11 +26,14 @@ export function SampleDataMark(): ReactElement | null {
 const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
-    alignSelf: 'center',
-    paddingHorizontal: 7,
-    borderRadius: 5,
+    top: '45%',
+    left: (THICKNESS - LENGTH) / 2,
+    width: LENGTH,
+    transform: [{ rotate: '90deg' }],
+    borderTopLeftRadius: 6,
+    borderTopRightRadius: 6,
     backgroundColor: colors.warning,
     pointerEvents: 'none',
   },
-  label: { fontSize: 8, lineHeight: 11 },
+  label: { fontSize: 9, lineHeight: THICKNESS, textAlign: 'center' },
 });

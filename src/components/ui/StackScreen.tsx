@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/ServicesContext';
-import { colors, textStyles } from '@/theme';
+import { colors } from '@/theme';
 
-import { AppText } from './AppText';
+import { HeaderTitle } from './HeaderTitle';
 import { RoundButton } from './RoundButton';
 
 interface StackScreenProps {
@@ -21,12 +21,9 @@ interface StackScreenProps {
   children: ReactNode;
 }
 
-/** Longer titles are set smaller, so that two lines hold them. */
-const MAX_LARGE_TITLE_LENGTH = 9;
-
 /** The frame of a screen that is pushed on the stack. */
 export function StackScreen({
-  title = '',
+  title,
   subtitle,
   actions,
   background,
@@ -37,7 +34,6 @@ export function StackScreen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { AdBanner } = useServices();
-  const isTitleLong = Boolean(actions) && title.length > MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top }}>
@@ -49,26 +45,12 @@ export function StackScreen({
           onPress={() => navigation.goBack()}
         />
         <View className="flex-1 pl-0.5">
-          {title !== '' && (
-            <AppText
-              role="heading"
-              variant="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              style={isTitleLong && { fontSize: textStyles.body.fontSize, lineHeight: 19 }}
-            >
-              {title}
-            </AppText>
-          )}
-          {subtitle && (
-            <AppText
-              variant="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              color={background ? colors.foreground : colors.muted}
-            >
-              {subtitle}
-            </AppText>
+          {title && (
+            <HeaderTitle
+              title={title}
+              subtitle={subtitle}
+              subtitleColor={background ? colors.foreground : colors.muted}
+            />
           )}
         </View>
         {actions}

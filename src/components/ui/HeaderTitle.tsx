@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { textStyles } from '@/theme';
+
+import { AppText } from './AppText';
+
+const MAX_FONT_SIZE = textStyles.heading.fontSize;
+const MIN_FONT_SIZE = 13;
+const MAX_FONT_SCALE = 1.3;
+const LATIN_WIDTH_EM = 0.6;
+
+interface HeaderTitleProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor: string;
+}
+
+/** Shrinks a long name to keep it on one line, and only then wraps it onto a second. */
+export function HeaderTitle({ title, subtitle, subtitleColor }: HeaderTitleProps): ReactElement {
+  const [width, setWidth] = useState(Infinity);
+  const fittingFontSize = Math.floor((width / estimateWidthEm(title)) * 2) / 2;
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, fittingFontSize));
+
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={{ fontSize, lineHeight: Math.round(fontSize * 1.35) }}
+      >
+        {title}
+      </AppText>
+      {subtitle && (
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          color={subtitleColor}
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function estimateWidthEm(text: string): number {
+  return [...text].reduce((total, character) => total + (character <= '~' ? LATIN_WIDTH_EM : 1), 0);
+}
