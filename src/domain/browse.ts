@@ -63,9 +63,7 @@ function listTargets(contents: PrefectureContents, targetType: TargetType): List
 }
 
 function getKanaRowInitial(reading: string): string {
-  // ゔ follows わ in Unicode, but belongs to the あ row.
-  const kana = reading.replace(/^ゔ/, 'う');
-  return KANA_ROW_INITIALS.findLast((initial) => initial <= kana) ?? 'あ';
+  return KANA_ROW_INITIALS.findLast((initial) => initial <= reading) ?? 'あ';
 }
 
 /** Lists a prefecture's targets in dictionary order, by initial, with closed courses last. */
@@ -74,7 +72,9 @@ export function listTargetSections(
   targetType: TargetType,
   sortField: 'nameKana' | 'nameEn',
 ): TargetSection[] {
-  const getSortKey = (target: ListedTarget) => (target[sortField] || target.name).toUpperCase();
+  // ゔ follows わ in Unicode, but sorts with う.
+  const getSortKey = (target: ListedTarget) =>
+    (target[sortField] || target.name).toUpperCase().replace('ゔ', 'う');
   const getSectionKey = (target: ListedTarget) => {
     if (target.isClosed) return CLOSED_SECTION_KEY;
     const sortKey = getSortKey(target);

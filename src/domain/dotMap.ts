@@ -21,7 +21,7 @@ interface Position {
 
 // Okinawa, Amami, the Izu Islands and Ogasawara would shrink the rest of their region to a speck.
 function isOnMainIslands({ lat, lon }: Position): boolean {
-  return lat > 30.9 && !(lon > 139.15 && lat < 34.85);
+  return lat > 30.9 && !(lon > 139.1 && lat < 34.85);
 }
 
 /** Plots an area's courses and municipal offices on a grid with `size` cells on its longer side. */

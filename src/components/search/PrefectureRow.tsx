@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PrefectureContents } from '@/domain/browse';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors } from '@/theme';
 
 interface PrefectureRowProps {
@@ -17,6 +18,13 @@ interface PrefectureRowProps {
 export function PrefectureRow({ contents, onPress }: PrefectureRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatName } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const courseCountText = (
+    <AppText variant="label" weight="bold" color={colors.accent}>
+      {t('search.courseCount', { count: contents.courses.length })}
+    </AppText>
+  );
+
   return (
     <Touchable
       onPress={onPress}
@@ -24,13 +32,12 @@ export function PrefectureRow({ contents, onPress }: PrefectureRowProps): ReactE
     >
       <View className="flex-1">
         <AppText weight="bold">{formatName(contents.prefecture)}</AppText>
+        {isLargeText && courseCountText}
         <AppText variant="caption" color={colors.muted}>
           {t('search.municipalityCount', { count: contents.municipalities.length })}
         </AppText>
       </View>
-      <AppText variant="label" weight="bold" color={colors.accent}>
-        {t('search.courseCount', { count: contents.courses.length })}
-      </AppText>
+      {!isLargeText && courseCountText}
       <Icon name="chevron-right" size={20} color={colors.muted} />
     </Touchable>
   );

@@ -50,7 +50,7 @@ export function PrefectureTargetList({
       )}
       stickySectionHeadersEnabled
       initialNumToRender={INITIAL_ITEM_COUNT}
-      contentContainerClassName="px-4 pb-4"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       ListFooterComponent={targetType === 'course' ? MissingCourseHint : undefined}
     />
   );

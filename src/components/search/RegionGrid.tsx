@@ -58,16 +58,18 @@ function RegionCard({ region }: { region: Region }): ReactElement {
   // The maps follow in a second render, so that they do not delay the tab's first frame.
   const showsMap = useDeferredValue(true, false);
   return (
-    <Panel className="min-h-[104px] grow justify-between p-3.5">
-      <View className="absolute bottom-3 right-3 top-3 w-[46%]">
+    <Panel className="grow gap-1.5 px-3.5 pb-2.5 pt-3">
+      <View className="h-[68px]">
         {showsMap && <AreaDotMap area={region} gridSize={MAP_GRID_SIZE} />}
       </View>
-      <AppText weight="bold" className="w-[60%]">
-        {name}
-      </AppText>
-      <AppText variant="caption" color={colors.muted}>
-        {t('search.courseCount', { count: region.courses.length })}
-      </AppText>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+        <AppText variant="label" weight="bold">
+          {name}
+        </AppText>
+        <AppText variant="caption" color={colors.muted}>
+          {t('search.courseCount', { count: region.courses.length })}
+        </AppText>
+      </View>
     </Panel>
   );
 }

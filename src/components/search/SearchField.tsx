@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLanguage } from '@/hooks/useLanguage';
 import { colors, fontFamilies, tabColors, textStyles } from '@/theme';
 
 interface SearchFieldProps {
@@ -22,6 +23,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const fontFamily = fontFamilies.regular[useLanguage() === 'ja' ? 'japanese' : 'latin'];
 
   return (
     <View
@@ -46,7 +48,7 @@ export function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className="min-w-0 flex-1 self-stretch px-2.5 py-2 text-foreground outline-none"
-        style={{ fontFamily: fontFamilies.regular.japanese, fontSize: textStyles.heading.fontSize }}
+        style={{ fontFamily, fontSize: textStyles.heading.fontSize }}
       />
       {hasText && (
         <Touchable

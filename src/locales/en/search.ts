@@ -16,7 +16,7 @@ export const search: typeof ja = {
   listType: 'List to show',
   courseTab: 'Courses {{total}}',
   municipalityTab: 'Municipalities {{total}}',
-  mapLegend: 'Golf courses',
+  legend: { courses: 'Courses', municipalities: 'Municipalities' },
   missingCourseHint: 'Course not listed? Use the forecast for its municipality.',
   noResults: {
     title: 'No results',

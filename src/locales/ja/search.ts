@@ -14,8 +14,8 @@ export const search = {
   listType: '表示する一覧',
   courseTab: 'ゴルフ場 {{total}}',
   municipalityTab: '市区町村 {{total}}',
-  mapLegend: 'ゴルフ場のある場所',
-  missingCourseHint: 'お探しのゴルフ場がないときは、所在地の市区町村の予報をご利用ください。',
+  legend: { courses: 'ゴルフ場', municipalities: '市区町村' },
+  missingCourseHint: 'お探しのゴルフ場がないときは、\n所在地の市区町村の予報をご利用ください。',
   noResults: {
     title: '見つかりませんでした',
     message:
