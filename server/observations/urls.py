@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from observations.views import ObservationListView
+
+urlpatterns = [path("observations", ObservationListView.as_view())]

@@ -1,21 +1,20 @@
 """The channel layer that carries announcements to the /updates WebSocket."""
 
-import os
 from typing import Any
 from urllib.parse import urlsplit
 
-_redis_url = os.environ.get("REDIS_URL")
+from config.settings.base import REDIS_URL
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]]
-if _redis_url:
+if REDIS_URL:
     CHANNEL_LAYERS = {
         "default": {
             # One PUBLISH reaches every client, and subscriptions resume after a Redis restart.
             "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
             "CONFIG": {
-                "hosts": [_redis_url],
+                "hosts": [REDIS_URL],
                 # Pub/sub ignores the database number, so the prefix separates deployments.
-                "prefix": f"kazeyomi{urlsplit(_redis_url).path}:",
+                "prefix": f"kazeyomi{urlsplit(REDIS_URL).path}:",
             },
         }
     }

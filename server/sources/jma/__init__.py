@@ -1,0 +1,1 @@
+"""Client for the layout of the Japan Meteorological Agency's public files."""

@@ -1,0 +1,1 @@
+from sources.jma.testing import jma  # noqa: F401
