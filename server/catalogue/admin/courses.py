@@ -37,7 +37,8 @@ class CourseAdmin(CatalogueAdmin[Course]):
             "位置",
             {
                 "description": "天気予報はコースの中心、ルート案内は入口の位置を使います。"
-                "地図でコピーした「35.681236, 139.767125」を緯度の欄に貼り付けると、経度も入ります。",
+                "地図でコピーした「35.681236, 139.767125」を"
+                "緯度の欄に貼り付けると、経度も入ります。",
                 "fields": (("lat", "lon"), ("entrance_lat", "entrance_lon"), "get_map_links"),
             },
         ),

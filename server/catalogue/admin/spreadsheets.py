@@ -116,7 +116,7 @@ class SpreadsheetMixin(ImportExportMixin):  # type: ignore[misc]
         message = (
             str(error)
             if isinstance(error, SpreadsheetError)
-            else "ファイルを開けません。パスワードを外し、Excel ブック (.xlsx) で保存し直してください。"
+            else "ファイルを開けません。パスワードなしの .xlsx で保存し直してください。"
         )
         form.add_error("import_file", message)
 

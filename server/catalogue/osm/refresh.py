@@ -34,8 +34,10 @@ def _apply_features(features: GolfFeatures, prefecture: Prefecture) -> None:
     # A course on a border is in the replies of both prefectures.
     courses = list(Course.objects.all())
     boundary_refs = {course.osm_ref for course in features.courses if course.has_boundary}
-    # Largest first, so that a club is drafted before a point or a part that lies inside it.
+    # Largest first, so that a club is drafted before a part that lies inside it.
     for osm_course in sorted(features.courses, key=lambda course: -course.geometry.area):
+        if _is_point_inside_boundary(osm_course, features):
+            continue
         course = find_course(osm_course, courses, boundary_refs)
         if course is None and is_new_course(osm_course, courses):
             draft = build_draft(osm_course, prefecture)
@@ -45,6 +47,13 @@ def _apply_features(features: GolfFeatures, prefecture: Prefecture) -> None:
         if course and not course.is_closed and osm_course.has_boundary:
             _add_holes(course, osm_course, features)
             _add_entrance(course, osm_course, features)
+
+
+def _is_point_inside_boundary(osm_course: OsmCourse, features: GolfFeatures) -> bool:
+    return not osm_course.has_boundary and any(
+        other.has_boundary and other.geometry.covers(osm_course.geometry)
+        for other in features.courses
+    )
 
 
 def _add_holes(course: Course, osm_course: OsmCourse, features: GolfFeatures) -> None:

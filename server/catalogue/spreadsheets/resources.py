@@ -67,7 +67,8 @@ class CatalogueResource(ModelResource):  # type: ignore[misc]
         for row in result.invalid_rows:
             row.number = row_numbers[row.number - 1]
             row.error_dict = {
-                column_names.get(name, name): messages for name, messages in row.error_dict.items()
+                column_names.get(name, name): [_describe_cell_error(error) for error in errors]
+                for name, errors in row.error.update_error_dict({}).items()
             }
         for row in result.error_rows:
             row.number = row_numbers[row.number - 1]
@@ -84,6 +85,11 @@ class CatalogueResource(ModelResource):  # type: ignore[misc]
         first_row_number = self.row_numbers_by_key.setdefault(key, row[ROW_NUMBER_COLUMN])
         if first_row_number != row[ROW_NUMBER_COLUMN]:
             raise ValidationError(f"{first_row_number}行目と重複しています。")
+
+
+def _describe_cell_error(error: ValidationError) -> str:
+    # Django's messages for these codes speak of fields and NULL.
+    return "空欄にできません。" if error.code in ("null", "blank") else "".join(error.messages)
 
 
 class CourseResource(CatalogueResource):

@@ -46,8 +46,9 @@ def build_dataset(rows: Iterable[Row]) -> Dataset:
         if not cells:
             continue
         if unnamed_indexes := cells.keys() - column_names.keys():
+            column_letter = get_column_letter(min(unnamed_indexes) + 1)
             raise SpreadsheetError(
-                f"{row_number}行目の{get_column_letter(min(unnamed_indexes) + 1)}列に値がありますが、"
+                f"{row_number}行目の{column_letter}列に値がありますが、"
                 "この列には見出しがありません。値がずれていないか確認してください。"
             )
         if len(dataset) == MAX_ROW_COUNT:

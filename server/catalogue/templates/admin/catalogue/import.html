@@ -36,6 +36,7 @@
   </ul>
   <form method="post" enctype="multipart/form-data">
     {% csrf_token %}
+    {{ form.resource }}
     <fieldset class="module aligned">
       <div class="form-row">
         {{ form.import_file.errors }}
