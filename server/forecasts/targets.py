@@ -1,9 +1,9 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from typing import NamedTuple
 
+from catalogue.geography import Position
 from catalogue.models import Course, Municipality
 from forecasts.models import TargetType
-from sources.open_meteo import Position
 
 
 class Target(NamedTuple):
@@ -18,12 +18,11 @@ class Target(NamedTuple):
 
 def find_targets(target_type: str, target_ids: Collection[str]) -> list[Target]:
     """Return those of `target_ids` that the published catalogue holds."""
+    rows: Iterable[tuple[str, float, float]]
     if target_type == TargetType.COURSE:
-        courses = Course.objects.exclude(status=Course.Status.DRAFT)
+        courses = Course.objects.filter(pk__in=target_ids).exclude(status=Course.Status.DRAFT)
         rows = courses.values_list("id", "lat", "lon")
     else:
-        rows = Municipality.objects.values_list("code", "office_lat", "office_lon")
-    return [
-        Target(target_type, target_id, Position(lat, lon))
-        for target_id, lat, lon in rows.filter(pk__in=target_ids)
-    ]
+        municipalities = Municipality.objects.filter(pk__in=target_ids)
+        rows = municipalities.values_list("code", "office_lat", "office_lon")
+    return [Target(target_type, target_id, Position(lat, lon)) for target_id, lat, lon in rows]

@@ -23,11 +23,6 @@ class WeatherModel(StrEnum):
     IFS = "ecmwf_ifs"
 
 
-class Position(NamedTuple):
-    lat: float
-    lon: float
-
-
 class HourlyValues(NamedTuple):
     """The source's variables at one timestamp.
 
@@ -64,11 +59,13 @@ EXPECTED_UNITS = {
 }
 
 
-def fetch_hourly_series(model: WeatherModel, positions: Sequence[Position]) -> list[HourlySeries]:
-    """Return one series for each of at most MAX_POSITIONS_PER_REQUEST positions, in order."""
+def fetch_hourly_series(
+    model: WeatherModel, positions: Sequence[tuple[float, float]]
+) -> list[HourlySeries]:
+    """Return one series for each of at most MAX_POSITIONS_PER_REQUEST (lat, lon), in order."""
     parameters = {
-        "latitude": ",".join(str(position.lat) for position in positions),
-        "longitude": ",".join(str(position.lon) for position in positions),
+        "latitude": ",".join(str(lat) for lat, _ in positions),
+        "longitude": ",".join(str(lon) for _, lon in positions),
         "models": model.value,
         "forecast_days": str(FORECAST_DAYS[model]),
         "hourly": ",".join(VARIABLES[model]),

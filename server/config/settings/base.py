@@ -171,7 +171,7 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Forecasts, observations, radar, articles and the catalogue. No sign-in.",
     "VERSION": "1.0.0",
     # Enumerations stay inline, so that two fields with one name cannot collide.
-    "POSTPROCESSING_HOOKS": [],
+    "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enum_id_removal"],
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 
