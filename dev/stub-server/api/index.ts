@@ -1,7 +1,7 @@
 import { createJsonResponse, type StubRequest, type StubResponse } from '../messages';
 import { createWeatherModel } from '../weather/model';
 import { getAds } from './ads';
-import { getArticles } from './articles';
+import { getArticle, getArticles, getIllustration } from './articles';
 import { getCatalogue, getCatalogueVersion } from './catalogue';
 import { getForecast } from './forecast';
 import { getObservations } from './observations';
@@ -48,6 +48,8 @@ function routeRequest(method: string, request: ApiRequest): StubResponse {
     const getValue = JSON_ENDPOINTS[request.path];
     if (getValue) return createJsonResponse(getValue(request));
     if (request.path.startsWith('/radar/tiles/')) return getRadarTile(request);
+    if (request.path.startsWith('/articles/')) return createJsonResponse(getArticle(request));
+    if (request.path.startsWith('/media/')) return getIllustration(request);
   }
   throw new ApiError('not_found', `No endpoint matches ${method} ${request.path}`);
 }
