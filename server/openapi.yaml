@@ -60,7 +60,6 @@ paths:
           - gear
           - report
           type: string
-          x-spec-enum-id: fe73151bdb73f00e
           minLength: 1
       - in: query
         name: limit
@@ -208,7 +207,6 @@ paths:
           - short
           - extended
           type: string
-          x-spec-enum-id: bce3cac3ce38faed
           minLength: 1
         required: true
       - in: query
@@ -218,7 +216,6 @@ paths:
           - course
           - municipality
           type: string
-          x-spec-enum-id: ad9e0eb1b9bcd849
           minLength: 1
         required: true
       tags:
@@ -520,7 +517,6 @@ components:
           - gear
           - report
           type: string
-          x-spec-enum-id: fe73151bdb73f00e
         publishedAt:
           type: string
           format: date-time
@@ -688,7 +684,6 @@ components:
           - source_unavailable
           - database_unavailable
           type: string
-          x-spec-enum-id: 28c8c135d7b9d458
         message:
           type: string
       required:
@@ -702,7 +697,6 @@ components:
           - course
           - municipality
           type: string
-          x-spec-enum-id: ad9e0eb1b9bcd849
         targetId:
           type: string
         model:
@@ -710,13 +704,11 @@ components:
           - short
           - extended
           type: string
-          x-spec-enum-id: bce3cac3ce38faed
         stepHours:
           enum:
           - 1
           - 3
           type: integer
-          x-spec-enum-id: 6aec03542aeead40
         issuedAt:
           type: string
           format: date-time
@@ -765,7 +757,6 @@ components:
           - snow
           - thunderstorm
           type: string
-          x-spec-enum-id: 83d1fb030183fa49
         tempC:
           type: number
           format: double
@@ -825,7 +816,6 @@ components:
           - degraded
           - unavailable
           type: string
-          x-spec-enum-id: 6026ec4ef2f6822f
         isDatabaseAvailable:
           type: boolean
         isCacheAvailable:
@@ -1015,13 +1005,11 @@ components:
           - observed
           - forecast
           type: string
-          x-spec-enum-id: f71ce1012f5aac1b
         measure:
           enum:
           - intensity
           - hourly_total
           type: string
-          x-spec-enum-id: d1c3788da79f9ab9
           description: An hourly total covers the hour before `time`.
         tileUrlTemplate:
           type: string
@@ -1047,13 +1035,11 @@ components:
           - observed
           - forecast
           type: string
-          x-spec-enum-id: f71ce1012f5aac1b
         measure:
           enum:
           - intensity
           - hourly_total
           type: string
-          x-spec-enum-id: d1c3788da79f9ab9
         intensityClass:
           type: integer
           maximum: 8

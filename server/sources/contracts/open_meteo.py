@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from sources.contracts.recordings import find_recordings
 from sources.errors import SourceFormatError
 from sources.open_meteo import parse_forecast_reply, parse_run_time
 
@@ -21,17 +22,11 @@ def check_recordings(directory: Path) -> None:
     """Raise AssertionError or SourceError if the client misreads a file in `directory`."""
     source_directory = directory / "open_meteo"
     _check_forecast(source_directory / "best_match_tokyo_unixtime.json")
-    for path in _find_recordings(source_directory, "meta_*.json"):
+    for path in find_recordings(source_directory, "meta_*.json"):
         run_time = parse_run_time(path.read_bytes())
         assert run_time.hour % 3 == run_time.minute == 0, f"{path.name}: no run starts {run_time}"
-    for path in _find_recordings(source_directory, "error_*"):
+    for path in find_recordings(source_directory, "error_*"):
         _check_rejection(path)
-
-
-def _find_recordings(directory: Path, pattern: str) -> list[Path]:
-    paths = sorted(directory.glob(pattern))
-    assert paths, f"No file in {directory} matches {pattern}"
-    return paths
 
 
 def _check_forecast(path: Path) -> None:
