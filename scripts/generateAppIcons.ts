@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import { createLaunchOptions } from '../e2e/harness/chromium';
+
 const IMAGE_SIZE_PX = 1024;
 
 /** Android's launcher shows only the central 61 % of an adaptive icon under every mask. */
@@ -18,9 +20,7 @@ const STYLES_BY_FILE_NAME = {
 
 async function generateAppIcons(): Promise<void> {
   const svg = readFileSync('assets/app-mark.svg', 'utf8');
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch(createLaunchOptions());
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX } });
   for (const [fileName, style] of Object.entries(STYLES_BY_FILE_NAME)) {
     await page.setContent(

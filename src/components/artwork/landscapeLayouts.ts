@@ -29,9 +29,9 @@ export const LANDSCAPE_LAYOUTS = {
     summitX: 292,
     sun: { x: 350, y: 176, radius: 21 },
     clouds: [
-      { x: 196, y: 176, scale: 0.8 },
-      { x: 338, y: 204, scale: 0.7 },
-      { x: 62, y: 190, scale: 1.1 },
+      { x: 196, y: 200, scale: 0.8 },
+      { x: 324, y: 170, scale: 0.65 },
+      { x: 62, y: 184, scale: 1.1 },
     ],
     lightningX: 352,
     scrim: {
