@@ -4,8 +4,8 @@ from contextlib import contextmanager
 
 from common.concurrency import ConcurrencyLimit
 
-QUEUE_WAIT_SECONDS = 2
-SLOW_DOWNLOAD_SECONDS = 1.0
+QUEUE_WAIT_SECONDS = 3
+SLOW_DOWNLOAD_SECONDS = 1.5
 
 
 class DownloadQueue:

@@ -14,7 +14,7 @@ from sources.jma.radar import RAIN_INTENSITY
 
 SAMPLING_ZOOM = max(RAIN_INTENSITY.native_zooms)
 # Frames not downloaded by then are unknown; the next request continues with them.
-DOWNLOAD_TIME_LIMIT_SECONDS = 4
+DOWNLOAD_TIME_LIMIT_SECONDS = 8
 
 
 class FrameIntensity(NamedTuple):

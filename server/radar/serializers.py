@@ -6,7 +6,7 @@ from radar.frames import Frame, FrameKind, Measure
 from sources.jma.radar import INTENSITY_COLORS, TileLayer
 
 
-class RadarFrameSerializer(serializers.Serializer[Frame]):
+class RadarFrameSerializer(serializers.Serializer[Any]):
     time = serializers.DateTimeField(source="rain.valid_time")
     kind = serializers.ChoiceField(get_args(FrameKind))
     measure = serializers.ChoiceField(

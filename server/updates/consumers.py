@@ -10,7 +10,7 @@ from updates.snapshots import HTTP_MAX_AGE_SECONDS, MEMORY_MAX_AGE_SECONDS
 ANNOUNCEMENT_DELAY_SECONDS = MEMORY_MAX_AGE_SECONDS + HTTP_MAX_AGE_SECONDS
 
 
-class UpdatesConsumer(AsyncJsonWebsocketConsumer):
+class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     """Sends `{"topic": ...}` for each announcement. The topics are public, like the API."""
 
     groups = (UPDATES_GROUP,)

@@ -10,7 +10,7 @@ logger = logging.getLogger(__name__)
 Topic = Literal["observations", "radar", "catalogue"]
 
 UPDATES_GROUP = "updates"
-PUBLISH_TIMEOUT_SECONDS = 1
+PUBLISH_TIMEOUT_SECONDS = 2
 
 
 def announce_update(topic: Topic) -> None:
@@ -22,6 +22,7 @@ def announce_update(topic: Topic) -> None:
 
 
 async def _publish_update(topic: Topic) -> None:
-    message = {"type": "send.update", "topic": topic}
+    # The first call imports the back end, which must not count against the timeout.
+    channel_layer = get_channel_layer()
     async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-        await get_channel_layer().group_send(UPDATES_GROUP, message)
+        await channel_layer.group_send(UPDATES_GROUP, {"type": "send.update", "topic": topic})
