@@ -3,7 +3,7 @@ import type { Rect } from './mercator';
 /** One way to draw a label. */
 export interface LabelCandidate {
   rects: Rect[];
-  /** From 0 for the preferred way up to, but excluding, `OMISSION_COST`. */
+  /** 0 for the preferred way; about 50 for a last resort. */
   cost: number;
 }
 
@@ -14,11 +14,19 @@ export interface LabelConstraints {
   obstacles?: Rect[];
 }
 
-export const OMISSION_COST = 100;
+interface LabelState<Candidate> {
+  /** In ascending order of cost. */
+  candidates: Candidate[];
+  /** Added to the cost of each candidate that has led to an overlap, so that others get tried. */
+  penalties: Map<Candidate, number>;
+  /** Encloses every candidate. */
+  extent: Rect;
+  choice: Candidate | undefined;
+}
 
-// The cost per square point of overlap in each pass. Cheap overlap lets labels displace each
-// other at first; the last passes allow none.
-const OVERLAP_WEIGHTS = [0.01, 0.02, 0.03, 0.05, 0.08, 0.15, 0.4, Infinity, Infinity];
+/** The cost per square point of overlap in each pass, low at first so that labels can push. */
+const OVERLAP_WEIGHTS = [0.1, 0.1, 0.1, 0.1, 0.2, 0.2, 0.2, 0.2, 0.4, 0.4, 0.4, 0.4, 1, 1];
+const OVERLAP_PENALTY = 40;
 
 /**
  * Chooses one candidate for each label so that no two labels overlap, or undefined for a label
@@ -26,36 +34,70 @@ const OVERLAP_WEIGHTS = [0.01, 0.02, 0.03, 0.05, 0.08, 0.15, 0.4, Infinity, Infi
  */
 export function layOutLabels<Candidate extends LabelCandidate>(
   labels: Candidate[][],
-  { area, obstacles = [] }: LabelConstraints = {},
+  constraints: LabelConstraints = {},
 ): (Candidate | undefined)[] {
-  const isAllowed = ({ rects }: Candidate): boolean =>
-    sumOverlap(rects, obstacles) === 0 && rects.every((rect) => !area || containsRect(area, rect));
-  const allowedLabels = labels.map((candidates) => candidates.filter(isAllowed));
-  const choices = allowedLabels.map((candidates) => candidates[0]);
-  const reversedEntries = [...allowedLabels.entries()].reverse();
+  const states = labels.map((candidates) => createLabelState(candidates, constraints));
+  const laterFirst = [...states].reverse();
 
-  for (const overlapWeight of OVERLAP_WEIGHTS) {
-    for (const [index, candidates] of reversedEntries) {
-      choices[index] = undefined;
-      const occupiedRects = choices.flatMap((choice) => choice?.rects ?? []);
-      choices[index] = findCheapestCandidate(candidates, occupiedRects, overlapWeight);
+  for (const overlapWeight of [...OVERLAP_WEIGHTS, Infinity]) {
+    for (const state of laterFirst) {
+      const { choice, penalties } = state;
+      const occupiedRects = listOccupiedRects(state, states);
+      if (!choice || sumOverlap(choice.rects, occupiedRects) === 0) continue;
+      penalties.set(choice, (penalties.get(choice) ?? 0) + OVERLAP_PENALTY);
+      state.choice = findCheapestCandidate(state, occupiedRects, overlapWeight);
     }
   }
-  return choices;
+  // Nothing overlaps now, and each label may take room that the others have left.
+  for (const state of states) {
+    state.penalties.clear();
+    state.choice = findCheapestCandidate(state, listOccupiedRects(state, states), Infinity);
+  }
+  return states.map(({ choice }) => choice);
+}
+
+function createLabelState<Candidate extends LabelCandidate>(
+  allCandidates: Candidate[],
+  { area, obstacles = [] }: LabelConstraints,
+): LabelState<Candidate> {
+  const candidates = allCandidates
+    .filter(({ rects }) => !area || rects.every((rect) => containsRect(area, rect)))
+    .filter(({ rects }) => sumOverlap(rects, obstacles) === 0)
+    .sort((first, second) => first.cost - second.cost);
+  const extent = getEnclosingRect(candidates.flatMap(({ rects }) => rects));
+  return { candidates, penalties: new Map(), extent, choice: candidates[0] };
+}
+
+/** Returns the other labels' rects that a candidate of `state` could overlap. */
+function listOccupiedRects<Candidate extends LabelCandidate>(
+  state: LabelState<Candidate>,
+  states: LabelState<Candidate>[],
+): Rect[] {
+  const extents = [state.extent];
+  return states.flatMap((other) => {
+    const rects = other === state ? [] : (other.choice?.rects ?? []);
+    return sumOverlap(extents, rects) > 0 ? rects : [];
+  });
 }
 
 function findCheapestCandidate<Candidate extends LabelCandidate>(
-  candidates: Candidate[],
+  { candidates, penalties }: LabelState<Candidate>,
   occupiedRects: Rect[],
   overlapWeight: number,
 ): Candidate | undefined {
   let cheapest: Candidate | undefined;
-  let lowestCost = OMISSION_COST;
+  let lowestCost = Infinity;
   for (const candidate of candidates) {
-    if (candidate.cost >= lowestCost) continue;
+    if (candidate.cost >= lowestCost) break;
     const overlap = sumOverlap(candidate.rects, occupiedRects);
-    const cost = candidate.cost + (overlap > 0 ? overlap * overlapWeight : 0);
-    if (cost < lowestCost) [cheapest, lowestCost] = [candidate, cost];
+    const cost =
+      candidate.cost +
+      (penalties.get(candidate) ?? 0) +
+      (overlap > 0 ? overlap * overlapWeight : 0);
+    if (cost < lowestCost) {
+      cheapest = candidate;
+      lowestCost = cost;
+    }
   }
   return cheapest;
 }
@@ -63,14 +105,15 @@ function findCheapestCandidate<Candidate extends LabelCandidate>(
 /** Returns the area that `rects` share with `otherRects`, in square points. */
 export function sumOverlap(rects: Rect[], otherRects: Rect[]): number {
   let overlap = 0;
-  for (const rect of rects) {
+  for (const { x, y, width, height } of rects) {
+    const right = x + width;
+    const bottom = y + height;
     for (const other of otherRects) {
-      const height =
-        Math.min(rect.y + rect.height, other.y + other.height) - Math.max(rect.y, other.y);
-      if (height <= 0) continue;
-      const width =
-        Math.min(rect.x + rect.width, other.x + other.width) - Math.max(rect.x, other.x);
-      if (width > 0) overlap += width * height;
+      if (other.y >= bottom || other.y + other.height <= y) continue;
+      if (other.x >= right || other.x + other.width <= x) continue;
+      overlap +=
+        (Math.min(right, other.x + other.width) - Math.max(x, other.x)) *
+        (Math.min(bottom, other.y + other.height) - Math.max(y, other.y));
     }
   }
   return overlap;
@@ -83,4 +126,15 @@ function containsRect(outer: Rect, inner: Rect): boolean {
     inner.x + inner.width <= outer.x + outer.width &&
     inner.y + inner.height <= outer.y + outer.height
   );
+}
+
+function getEnclosingRect(rects: Rect[]): Rect {
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  return {
+    x,
+    y,
+    width: Math.max(...rects.map((rect) => rect.x + rect.width)) - x,
+    height: Math.max(...rects.map((rect) => rect.y + rect.height)) - y,
+  };
 }

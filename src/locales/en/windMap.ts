@@ -12,6 +12,13 @@ export const windMap: typeof ja = {
     crossFromRight: 'From right',
     calm: 'Calm',
   },
+  shortDirections: {
+    head: 'Head',
+    tail: 'Tail',
+    crossFromLeft: 'Left',
+    crossFromRight: 'Right',
+    calm: 'Calm',
+  },
   components: {
     head: 'Head {{speed}}',
     tail: 'Tail {{speed}}',
@@ -29,8 +36,6 @@ export const windMap: typeof ja = {
   layoutUnavailable: 'Hole layout unavailable',
   layoutUnavailableHint: 'Tap two points for the wind on that line',
   layoutIncomplete: 'Hole layout is incomplete',
-  expiredTitle: 'This forecast is out of date',
-  expiredMessage: 'Load the latest one to see the wind.',
   shot: {
     start: 'Draw a shot line',
     close: 'Close the shot line',

@@ -10,6 +10,13 @@ export const windMap = {
     crossFromRight: '右から',
     calm: '無風',
   },
+  shortDirections: {
+    head: 'アゲ',
+    tail: 'フォロ',
+    crossFromLeft: '左から',
+    crossFromRight: '右から',
+    calm: '無風',
+  },
   components: {
     head: '向かい風 {{speed}}',
     tail: '追い風 {{speed}}',
@@ -25,10 +32,8 @@ export const windMap = {
   sectionButton: 'コースを切り替え（{{section}}）',
   unnamedSection: 'マイホール',
   layoutUnavailable: 'ホール情報がありません',
-  layoutUnavailableHint: '地図を2回タップすると、その向きの風がわかります',
+  layoutUnavailableHint: '2地点をタップすると、その向きの風を表示',
   layoutIncomplete: '一部のホールのみ表示しています',
-  expiredTitle: '予報が古くなっています',
-  expiredMessage: '最新の予報を読み込み直してください。',
   shot: {
     start: 'ショットラインを引く',
     close: 'ショットラインを閉じる',

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Course, ForecastStep } from '@/api/types';
 import {
@@ -18,6 +19,7 @@ import { WindLegend } from '../WindLegend';
 import { createHoleShapes } from './holeShapes';
 import { HoleStepper } from './HoleStepper';
 import { SaveHoleButton } from './SaveHoleButton';
+import { SectionButton } from './SectionButton';
 import { useHoleSelection } from './useHoleSelection';
 import { usePlacedHoles } from './usePlacedHoles';
 import { useShotEditor } from './useShotEditor';
@@ -36,12 +38,15 @@ interface CourseWindMapProps {
 /** Half of a 44-point touch target. */
 const HOLE_PRESS_RADIUS = 22;
 
+/** Below this, the section button lies over the map instead of making the header taller. */
+const SHORT_SCREEN_HEIGHT = 700;
+
 /** Holds what does not depend on the selected time: holes, selection, shot line and viewport. */
 export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps): ReactElement {
   const { t } = useTranslation();
-  const selection = useHoleSelection(course);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { sections, section, holes, selectedHole, selectHole } = useHoleSelection(course);
   const editor = useShotEditor(course);
-  const { section, holes, selectedHole, selectHole } = selection;
   const { draft } = editor;
   const viewport = useMapViewport(getLayoutBounds(course, holes));
   const { zoom } = viewport.camera;
@@ -63,6 +68,7 @@ export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps
   }
 
   function showSection(newSection: string | null): void {
+    editor.close();
     selectHole({ section: newSection, number: 1 });
     viewport.fitToBounds();
   }
@@ -85,6 +91,10 @@ export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps
     return <HoleStepper holes={holes} selectedHole={selectedHole} onSelect={revealHole} />;
   }
 
+  const sectionButton = sections.length > 1 && (
+    <SectionButton sections={sections} section={section} onChange={showSection} />
+  );
+
   return (
     <WindForecastMap
       steps={steps}
@@ -97,7 +107,15 @@ export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps
       shotPoints={draft?.points}
       header={
         <>
-          <WindLegend />
+          <View
+            pointerEvents="box-none"
+            className="flex-row flex-wrap items-center justify-between gap-1.5"
+          >
+            <View className="min-h-11 shrink justify-center">
+              <WindLegend />
+            </View>
+            {!isShortScreen && sectionButton}
+          </View>
           {notice}
           {holes.length > 0 && isLayoutIncomplete(holes) && (
             <MapNote text={t('windMap.layoutIncomplete')} />
@@ -105,7 +123,9 @@ export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps
         </>
       }
       controls={
-        <WindMapControls selection={selection} editor={editor} onSectionChange={showSection} />
+        <WindMapControls selectedHole={selectedHole} editor={editor}>
+          {isShortScreen && sectionButton}
+        </WindMapControls>
       }
       actions={renderActions()}
       onPress={handleMapPress}

@@ -43,7 +43,7 @@ export function SaveHoleButton({
         </AppText>
         <View role="radiogroup" className="-mx-1 flex-row flex-wrap">
           {HOLE_NUMBERS.map((holeNumber) => (
-            <View key={holeNumber} className="min-w-[16.6%] p-[2px]">
+            <View key={holeNumber} className="min-w-[16.6%] p-[1.5px]">
               <Chip
                 role="radio"
                 aria-label={t('hole', { number: holeNumber })}

@@ -1,24 +1,24 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CourseHole } from '@/domain/courseHoles';
+
 import { MapButton } from '../MapButton';
-import { SectionButton } from './SectionButton';
-import type { HoleSelection } from './useHoleSelection';
 import type { ShotEditor } from './useShotEditor';
 
 interface WindMapControlsProps {
-  selection: HoleSelection;
+  selectedHole: CourseHole | undefined;
   editor: ShotEditor;
-  onSectionChange: (section: string | null) => void;
+  /** Shown under the first button, except while a line is being drawn. */
+  children?: ReactNode;
 }
 
 export function WindMapControls({
-  selection,
+  selectedHole,
   editor,
-  onSectionChange,
+  children,
 }: WindMapControlsProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'windMap' });
-  const { sections, section, selectedHole } = selection;
 
   if (editor.draft) {
     const { points, editedHole } = editor.draft;
@@ -41,9 +41,7 @@ export function WindMapControls({
   return (
     <>
       <MapButton icon="ruler" label={t('shot.start')} onPress={editor.clearPoints} />
-      {sections.length > 1 && (
-        <SectionButton sections={sections} section={section} onChange={onSectionChange} />
-      )}
+      {children}
       {selectedHole?.isSaved && (
         <MapButton
           icon="pencil-outline"

@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors } from '@/theme';
 
+import { MAX_PANEL_FONT_SCALE } from '../MapPanel';
 import { formatLineTitle, formatWindComponents } from './windText';
 
 interface WindSummaryProps {
@@ -56,10 +57,19 @@ export function WindSummary({
   return (
     <View className={`min-h-11 gap-1.5 ${isLargeText ? '' : 'flex-row items-center'}`}>
       <View accessible aria-live="polite" className="shrink grow">
-        <AppText role="heading" variant="heading" style={{ fontSize: 16 }}>
+        <AppText
+          role="heading"
+          variant="heading"
+          style={{ fontSize: 16 }}
+          maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color={colors.muted}>
+        <AppText
+          variant="caption"
+          color={colors.muted}
+          maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+        >
           {detail}
         </AppText>
       </View>

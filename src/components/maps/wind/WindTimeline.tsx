@@ -12,6 +12,7 @@ import { getWindBand } from '@/domain/wind';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors, windColors } from '@/theme';
 
+import { MAX_PANEL_FONT_SCALE } from '../MapPanel';
 import { MapWindArrow } from '../MapWindArrow';
 import { TimeSlider } from '../TimeSlider';
 import type { TrackMark, TrackSegment } from '../TimeTrack';
@@ -50,15 +51,19 @@ export function WindTimeline({ steps, step, now, onTimeChange }: WindTimelinePro
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="label" weight="bold">
+        <AppText variant="label" weight="bold" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
           {timeText}
         </AppText>
         <View className="flex-row items-center gap-1">
           <MapWindArrow windMs={step.windMs} windFromDeg={step.windFromDeg} size={18} />
-          <AppText variant="label">
-            {`${direction} `}
-            <AppText weight="bold">{speed}</AppText>
-            {` ${windUnitLabel}`}
+          <AppText variant="label" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+            {direction}
+          </AppText>
+          <AppText weight="bold" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+            {speed}
+          </AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+            {windUnitLabel}
           </AppText>
         </View>
       </View>

@@ -54,7 +54,10 @@ export function useShotEditor(course: Course): ShotEditor {
     draft,
     addPoint,
     clearPoints: () => setDraft({ ...draft, points: [] }),
-    editHole: (hole) => setDraft({ points: [getTee(hole), getGreen(hole)], editedHole: hole }),
+    editHole: (hole) => {
+      setDraft({ points: [getTee(hole), getGreen(hole)], editedHole: hole });
+      showToast({ tone: 'info', message: t('windMap.savedHole.editHint') });
+    },
     saveLine: (line, key) => {
       const undo = saveHole({ ...line, ...key, courseId: course.id }, draft?.editedHole);
       closeWithUndo(t('windMap.savedHole.saved', { number: key.number }), undo);

@@ -3,13 +3,13 @@ import type { TFunction } from 'i18next';
 import type { CourseHole } from '@/domain/courseHoles';
 import type { Coordinate } from '@/domain/geo';
 import { HOLE_ARROW_SIZE, type HoleLabelPlacement } from '@/domain/holeLabelLayout';
-import { classifyHoleWind, getMidpoint, type Wind } from '@/domain/holeWind';
-import { createShotLine, type ShotPoints } from '@/domain/shotLine';
+import { classifyHoleWind, getGreen, getMidpoint, type Wind } from '@/domain/holeWind';
+import { createShotLine, measureLine, type ShotPoints } from '@/domain/shotLine';
 import type { MapMarker } from '@/services/mapView';
 
 import { MapTag } from '../MapTag';
 import { MapWindArrow } from '../MapWindArrow';
-import { ShotEndpoint } from './ShotEndpoint';
+import { ShotEndpoint, ShotLengthTag } from './ShotMarkerViews';
 import { formatLineTitle } from './windText';
 
 export interface PlacedHole {
@@ -28,30 +28,27 @@ export function createHoleMarkers(
   wind: Wind | undefined,
   t: TFunction,
 ): MapMarker[] {
+  const { variant, arrowCoordinate, labelCoordinate, labelAnchor } = placement;
   const holeWind = wind && classifyHoleWind(hole, wind);
-  const hasDirection = holeWind && placement.variant === 'full';
-  const labelMarker: MapMarker = {
-    id: `label-${hole.number}`,
-    coordinate: wind ? placement.labelCoordinate : placement.arrowCoordinate,
-    content: (
-      <MapTag
-        prefix={String(hole.number)}
-        text={hasDirection ? t(`windMap.directions.${holeWind.relativeDirection}`) : undefined}
-        isSelected={isSelected}
-      />
-    ),
-    label: formatLineTitle(t('windMap.hole', { number: hole.number }), holeWind, t),
-    zIndex: 1,
+  const number = String(hole.number);
+  const labelMarker = {
+    id: `label-${number}`,
+    label: formatLineTitle(t('windMap.hole', { number }), holeWind, t),
+    zIndex: isSelected ? 2 : 1,
     onPress,
   };
-  if (!wind) return [labelMarker];
-  const arrowMarker = createArrowMarker(
-    `arrow-${hole.number}`,
-    placement.arrowCoordinate,
-    wind,
-    HOLE_ARROW_SIZE,
-  );
-  return [{ ...arrowMarker, onPress }, labelMarker];
+  if (!wind || !holeWind || variant === 'number') {
+    const content = <MapTag prefix={number} isSelected={isSelected} />;
+    return [{ ...labelMarker, coordinate: arrowCoordinate, content }];
+  }
+
+  const names = variant === 'full' ? 'directions' : 'shortDirections';
+  const text = t(`windMap.${names}.${holeWind.relativeDirection}`);
+  const content = <MapTag prefix={number} text={text} isSelected={isSelected} />;
+  return [
+    { ...createArrowMarker(`arrow-${number}`, arrowCoordinate, wind, HOLE_ARROW_SIZE), onPress },
+    { ...labelMarker, coordinate: labelCoordinate, anchor: labelAnchor, content },
+  ];
 }
 
 export function createCourseMarker(center: Coordinate, wind: Wind): MapMarker {
@@ -70,8 +67,19 @@ export function createShotMarkers(
     label: t(index === 1 ? 'windMap.shot.endPoint' : 'windMap.shot.startPoint'),
   }));
   const line = createShotLine(points);
-  if (!line || !wind) return markers;
-  return [...markers, createArrowMarker('shot-arrow', getMidpoint(line), wind, SHOT_ARROW_SIZE)];
+  if (!line) return markers;
+
+  const length = t('windMap.shot.length', measureLine(line));
+  markers.push({
+    id: 'shot-length',
+    coordinate: getGreen(line),
+    // On the side of the target that the line does not come from.
+    anchor: { x: 0.5, y: line.greenLat >= line.teeLat ? 1 : 0 },
+    content: <ShotLengthTag text={length} />,
+    label: length,
+  });
+  if (wind) markers.push(createArrowMarker('shot-arrow', getMidpoint(line), wind, SHOT_ARROW_SIZE));
+  return markers;
 }
 
 function createArrowMarker(
