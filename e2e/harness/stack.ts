@@ -24,7 +24,13 @@ export function createTestServerEnvironment(): Record<string, string> {
   databaseUrl.pathname = '/test_kazeyomi_e2e';
   return {
     ...createServerEnvironment({ DATABASE_URL: databaseUrl.href }, E2E_PORTS),
+    // An empty value overrides the one in .env and counts as unset.
     REDIS_URL: '',
+    S3_BUCKET_NAME: '',
+    MEDIA_URL: '',
+    DJANGO_ALLOWED_HOSTS: '',
+    FORECAST_SOURCE_API_KEY: '',
+    MEDIA_ROOT: path.join(ROOT_DIRECTORY, 'output/e2e-media'),
   };
 }
 

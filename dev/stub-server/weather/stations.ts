@@ -90,6 +90,6 @@ function createStation(municipality: Municipality, position: Position, index: nu
 
 function selectStationKind(index: number): StationKind {
   if (index % 5 === 4) return 'rainOnly';
-  if (index % 17 === 3) return 'sheltered';
+  if (index % 17 === 9) return 'sheltered';
   return index % 29 === 7 ? 'maintenance' : 'complete';
 }
