@@ -1,8 +1,9 @@
-const { GOOGLE_MAPS_IOS_KEY, GOOGLE_MAPS_ANDROID_KEY } = process.env;
-
 module.exports = {
   ...require('../../config/createAppConfig')(__dirname),
   extra: {
-    hasMapKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+    hasMapKey: {
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+    },
   },
 };

@@ -1,5 +1,5 @@
 import { createForecastSet, createForecastSteps } from '@dev/testing/forecastFactories';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import aggregationCases from '../../server/forecasts/tests/aggregation_cases.json';
 import {

@@ -17,12 +17,19 @@ export const WEATHER_SYMBOLS = [
   'thunderstorm',
 ] as const satisfies WeatherSymbol[];
 
+const DRY_SYMBOLS: WeatherSymbol[] = ['clear', 'partly_cloudy', 'cloudy', 'fog'];
+
 export const OUTLOOK_DAY_COUNT = 14;
 
-const HORIZON_MS = { short: 84 * HOUR_MS, extended: OUTLOOK_DAY_COUNT * DAY_MS };
+export const HORIZON_MS = { short: 84 * HOUR_MS, extended: OUTLOOK_DAY_COUNT * DAY_MS };
 
 export function getStepTime(step: ForecastStep): number {
   return Date.parse(step.time);
+}
+
+/** The symbol counts too, as the source rounds amounts under 0.05 mm to 0. */
+export function isDry(step: ForecastStep): boolean {
+  return step.precipMm === 0 && DRY_SYMBOLS.includes(step.symbol);
 }
 
 export function hasSteps(steps: ForecastStep[]): steps is NonEmptySteps {
@@ -119,6 +126,12 @@ export function selectHours(
         precipMm: step.precipMm / stepHours,
       }));
   });
+}
+
+/** Returns whether `forecast` has a step for every hour of [`startTime`, `endTime`). */
+export function coversPeriod(forecast: ForecastSet, startTime: number, endTime: number): boolean {
+  const hourCount = Math.ceil((endTime - floorJapanTime(startTime, HOUR_MS)) / HOUR_MS);
+  return selectHours(forecast, startTime, endTime).length === hourCount;
 }
 
 /** Omits a last step that the hours cover only in part, as it would understate the rain. */

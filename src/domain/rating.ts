@@ -1,7 +1,10 @@
 import type { ForecastSet, WeatherSymbol } from '../api/types';
+import { isDry } from './forecastSteps';
 import { type PeriodSummary, summarizePlayingHours } from './periodSummary';
 
-export type RatingLevel = 'great' | 'good' | 'fair' | 'poor';
+export const RATING_LEVELS = ['great', 'good', 'fair', 'poor'] as const;
+
+export type RatingLevel = (typeof RATING_LEVELS)[number];
 
 export type RatingReason =
   | 'thunder'
@@ -72,13 +75,12 @@ export function rateDay(forecast: ForecastSet, time: number): Rating | null {
   return period && ratePeriod(period);
 }
 
-/** A rain symbol counts too: the source rounds amounts under 0.05 mm to 0. */
-export function hasRain(period: PeriodSummary): boolean {
-  return period.maxHourlyPrecipMm > 0 || hasSymbol(period, 'light_rain', 'rain', 'heavy_rain');
+function hasRain(period: PeriodSummary): boolean {
+  return !period.hours.every(isDry);
 }
 
-export function hasSymbol(period: PeriodSummary, ...symbols: WeatherSymbol[]): boolean {
-  return period.hours.some((hour) => symbols.includes(hour.symbol));
+function hasSymbol(period: PeriodSummary, symbol: WeatherSymbol): boolean {
+  return period.hours.some((hour) => hour.symbol === symbol);
 }
 
 function hasRainChanceOnly(period: PeriodSummary): boolean {

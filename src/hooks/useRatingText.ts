@@ -7,7 +7,9 @@ interface RatingText {
   level: string;
   /** The most important reason: "強い雨" */
   mainReason: string;
-  /** The level with up to two reasons: "不向き・強い雨と強風" */
+  /** Up to two reasons: "強い雨と強風" */
+  reasons: string;
+  /** Both: "不向き・強い雨と強風" */
   summary: string;
 }
 
@@ -19,6 +21,6 @@ export function useRatingText(): (rating: Rating) => RatingText {
     );
     const level = t(`weather.ratingLevels.${rating.level}`);
     const reasons = second ? t('weather.twoReasons', { first, second }) : first;
-    return { level, mainReason: first, summary: level + t('common.separator') + reasons };
+    return { level, mainReason: first, reasons, summary: level + t('common.separator') + reasons };
   };
 }

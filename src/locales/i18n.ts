@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { use as registerPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
@@ -12,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = i18next.use(initReactI18next);
+export const i18n = registerPlugin(initReactI18next);
 
 void i18n.init({
   resources: { ja: { translation: ja }, en: { translation: en } },

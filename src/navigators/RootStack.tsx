@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ArticleReaderScreen } from '@/screens/ArticleReaderScreen';
+import { ComparisonScreen } from '@/screens/ComparisonScreen';
 import { CourseDetailScreen } from '@/screens/CourseDetailScreen';
 import { LicencesScreen } from '@/screens/LicencesScreen';
 import { MunicipalityDetailScreen } from '@/screens/MunicipalityDetailScreen';
@@ -9,6 +10,7 @@ import { MunicipalityRadarScreen } from '@/screens/MunicipalityRadarScreen';
 import { NotFoundScreen } from '@/screens/NotFoundScreen';
 import { PrefectureScreen } from '@/screens/PrefectureScreen';
 import { RegionScreen } from '@/screens/RegionScreen';
+import { RoundForecastScreen } from '@/screens/RoundForecastScreen';
 
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
@@ -22,6 +24,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
       <Stack.Screen name="MunicipalityDetail" component={MunicipalityDetailScreen} />
       <Stack.Screen name="MunicipalityRadar" component={MunicipalityRadarScreen} />
+      <Stack.Screen name="RoundForecast" component={RoundForecastScreen} />
+      <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="Prefecture" component={PrefectureScreen} />
       <Stack.Screen name="ArticleReader" component={ArticleReaderScreen} />

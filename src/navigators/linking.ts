@@ -25,6 +25,11 @@ export const linking: LinkingOptions<RootStackParams> = {
       },
       MunicipalityDetail: 'municipality/:code',
       MunicipalityRadar: 'municipality/:code/radar',
+      RoundForecast: {
+        path: 'course/:courseId/round',
+        parse: { dayStart: (text: string) => Number(text) || undefined },
+      },
+      Comparison: 'comparison',
       Region: 'region/:region',
       Prefecture: { path: 'prefecture/:prefectureCode', parse: { prefectureCode: Number } },
       ArticleReader: 'article/:articleId',

@@ -18,6 +18,9 @@ export type RootStackParams = {
   CourseDetail: { courseId: string; tab?: CourseTab };
   MunicipalityDetail: { code: string };
   MunicipalityRadar: { code: string };
+  /** Opens the saved round `roundId`, or else a new plan, on `dayStart` when given. */
+  RoundForecast: { courseId: string; roundId?: string; dayStart?: number };
+  Comparison: undefined;
   Region: { region: string };
   Prefecture: { prefectureCode: number };
   ArticleReader: { articleId: string };

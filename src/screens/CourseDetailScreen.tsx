@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,8 @@ import { ShortForecast } from '@/components/forecast/ShortForecast';
 import { ObservationsTab } from '@/components/maps/observations/ObservationsTab';
 import { RadarTab } from '@/components/maps/radar/RadarTab';
 import { WindMapTab } from '@/components/maps/wind/WindMapTab';
+import { UpcomingHazards } from '@/components/round/HazardNotices';
+import { Button } from '@/components/ui/Button';
 import { ChipTabs } from '@/components/ui/ChipTabs';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -52,6 +55,7 @@ interface CourseDetailProps {
 
 function CourseDetail({ course, tab, onTabChange }: CourseDetailProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatName } = useFormatters();
   const prefecture = usePrefecture(course.prefectureCode);
   const target = useMemo(() => createCourseTarget(course), [course]);
@@ -80,6 +84,14 @@ function CourseDetail({ course, tab, onTabChange }: CourseDetailProps): ReactEle
       <CollapsingLayout
         header={header}
         hero={<CurrentWeatherCard query={query} target={target} />}
+        heroAction={
+          <Button
+            size="small"
+            icon="golf-tee"
+            label={t('round.entry')}
+            onPress={() => navigation.navigate('RoundForecast', { courseId: course.id })}
+          />
+        }
         toolbar={
           <>
             <ChipTabs
@@ -98,9 +110,12 @@ function CourseDetail({ course, tab, onTabChange }: CourseDetailProps): ReactEle
             header={header}
             initialStepHours={defaultStep}
             notices={
-              course.isClosed && (
-                <Notice tone="danger" message={t('forecast.closedNotice')} className="mb-2.5" />
-              )
+              <>
+                {course.isClosed && (
+                  <Notice tone="danger" message={t('forecast.closedNotice')} className="mb-2.5" />
+                )}
+                {query.data && <UpcomingHazards forecast={query.data} position={course} />}
+              </>
             }
           />
         )}

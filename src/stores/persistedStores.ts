@@ -1,5 +1,6 @@
 import { useBookmarksStore } from './bookmarks';
 import { useHistoryStore } from './history';
+import { useRoundsStore } from './rounds';
 import { useSavedHolesStore } from './savedHoles';
 import { useSettingsStore } from './settings';
 
@@ -12,6 +13,7 @@ interface ResettableStore {
 const PERSISTED_STORES: ResettableStore[] = [
   useBookmarksStore,
   useHistoryStore,
+  useRoundsStore,
   useSavedHolesStore,
   useSettingsStore,
 ];

@@ -35,12 +35,14 @@ export function CollapsingLayout({
     <View className="flex-1 overflow-hidden">
       <Animated.View style={[styles.header, collapseStyle]}>
         <View
-          className="px-4 pb-6 pt-3"
+          className="flex-row flex-wrap items-end gap-1.5 px-4 pb-6 pt-3"
           style={styles.touchableChildren}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          <View style={styles.untouchable}>{hero}</View>
-          {heroAction && <View className="absolute bottom-6 right-4">{heroAction}</View>}
+          <View className="min-w-[56%]" style={styles.untouchable}>
+            {hero}
+          </View>
+          {heroAction && <View className="ml-auto">{heroAction}</View>}
         </View>
         <View
           className="gap-2 pb-2.5 pt-0.5"

@@ -26,10 +26,7 @@ interface CurrentWeatherCardProps {
 
 export function CurrentWeatherCard({ query, target }: CurrentWeatherCardProps): ReactElement {
   return (
-    <View
-      accessible
-      className="min-h-[192px] min-w-[58%] self-start overflow-hidden rounded-card border border-outline"
-    >
+    <View accessible className="min-h-[192px] overflow-hidden rounded-card border border-outline">
       <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
       <View className="grow justify-center bg-black/40 px-4 py-3.5">
         {query.isPending ? <CardSkeleton /> : <CardContent query={query} target={target} />}

@@ -46,7 +46,7 @@ export function MetricTile({
         <AppText variant="headline">{value}</AppText>
         {unit && <AppText variant="label">{unit}</AppText>}
       </View>
-      {note && (
+      {Boolean(note) && (
         <AppText variant="caption" color={colors.muted}>
           {note}
         </AppText>

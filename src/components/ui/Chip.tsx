@@ -9,11 +9,14 @@ import { Touchable } from './Touchable';
 interface ChipProps extends Omit<PressableProps, 'children'> {
   label: string;
   isSelected?: boolean;
+  /** The label's colour while the chip is not selected. */
+  color?: string;
 }
 
 export function Chip({
   label,
   isSelected = false,
+  color = colors.foreground,
   className = '',
   ...pressableProps
 }: ChipProps): ReactElement {
@@ -29,7 +32,7 @@ export function Chip({
       <AppText
         variant="label"
         weight={isSelected ? 'bold' : 'regular'}
-        color={isSelected ? colors.canvas : colors.foreground}
+        color={isSelected ? colors.canvas : color}
       >
         {label}
       </AppText>
