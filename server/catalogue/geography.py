@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from observations.stations import measure_distance_km
@@ -20,11 +21,13 @@ JAPAN_BOXES = (
 )
 
 
+def is_in_box(position: Position, box: Sequence[float]) -> bool:
+    south, west, north, east = box
+    return south <= position.lat <= north and west <= position.lon <= east
+
+
 def is_in_japan(position: Position) -> bool:
-    return any(
-        south <= position.lat <= north and west <= position.lon <= east
-        for south, west, north, east in JAPAN_BOXES
-    )
+    return any(is_in_box(position, box) for box in JAPAN_BOXES)
 
 
 def measure_distance_m(start: Position, end: Position) -> float:

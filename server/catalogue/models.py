@@ -4,8 +4,9 @@ from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
-from catalogue.geography import Position
+from catalogue.geography import Position, is_in_box
 from catalogue.validation import (
+    normalize_name,
     normalize_reading,
     validate_course,
     validate_hole,
@@ -117,17 +118,14 @@ class Course(models.Model):
         super().save(*args, **kwargs)
 
     def clean(self) -> None:
+        self.name = normalize_name(self.name)
         self.name_kana = normalize_reading(self.name_kana)
+        self.name_en = normalize_name(self.name_en)
+        self.address = self.address and normalize_name(self.address)
         validate_course(self)
-        if self.bounds:
-            # Bounds that a corrected center has left would frame the wrong area on the map.
-            south, west, north, east = self.bounds
-            if (
-                self.lat
-                and self.lon
-                and not (south <= self.lat <= north and west <= self.lon <= east)
-            ):
-                self.bounds = None
+        # Bounds that a corrected center has left would frame the wrong area on the map.
+        if self.bounds and None not in self.center and not is_in_box(self.center, self.bounds):
+            self.bounds = None
 
     @property
     def is_closed(self) -> bool:
@@ -184,6 +182,7 @@ class Hole(models.Model):
         return f"{self.section or ''} {self.number}番".strip()
 
     def clean(self) -> None:
+        self.section = self.section and normalize_name(self.section)
         validate_hole(self)
 
     @property

@@ -21,6 +21,11 @@ KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ
 Errors = dict[str, str]
 
 
+def normalize_name(text: str) -> str:
+    """Remove differences that staff cannot see: decomposed kana and no-break spaces."""
+    return unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ").strip()
+
+
 def normalize_reading(text: str) -> str:
     """Convert katakana of either width to hiragana and drop separators."""
     return re.sub(r"[\s・]", "", unicodedata.normalize("NFKC", text)).translate(

@@ -1,5 +1,7 @@
+from typing import Any
+
 from django.contrib import admin
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
 
 from operations.badges import render_badge
 from operations.models import ComponentStatus
@@ -15,6 +17,9 @@ class ComponentStatusAdmin(admin.ModelAdmin[ComponentStatus]):
     list_display = ("get_label", "get_state", "last_success_at", "last_failure_at", "last_error")
     list_display_links = None
     fields = list_display
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        return super().changelist_view(request, {"title": "稼働状況", **(extra_context or {})})
 
     @admin.display(description="処理")
     def get_label(self, status: ComponentStatus) -> str:

@@ -102,9 +102,9 @@ def _parse_geometry(element: dict[str, Any]) -> BaseGeometry:
     if not area.is_empty:
         return area
     bounds = element["bounds"]
-    return shapely.box(
-        bounds["minlon"], bounds["minlat"], bounds["maxlon"], bounds["maxlat"]
-    ).centroid
+    return Point(
+        (bounds["minlon"] + bounds["maxlon"]) / 2, (bounds["minlat"] + bounds["maxlat"]) / 2
+    )
 
 
 def _parse_line(way: dict[str, Any]) -> LineString:

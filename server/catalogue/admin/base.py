@@ -25,8 +25,9 @@ class CatalogueAdmin(SpreadsheetMixin, admin.ModelAdmin[ModelT]):
     def changeform_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
         return _call_tracked(super().changeform_view, request, *args, **kwargs)
 
-    def changelist_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
-        return _call_tracked(super().changelist_view, request, *args, **kwargs)
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        context = {"title": f"{self.opts.verbose_name}一覧", **(extra_context or {})}
+        return _call_tracked(super().changelist_view, request, context)
 
     def delete_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
         return _call_tracked(super().delete_view, request, *args, **kwargs)

@@ -14,7 +14,7 @@ class CoordinateField(forms.FloatField):
     # A number input rejects full-width digits and changes its value on scrolling.
     widget = forms.TextInput(attrs={"class": "coordinate", "inputmode": "decimal"})
 
-    def to_python(self, value: Any) -> float | None:
+    def to_python(self, value: Any) -> Any:
         try:
             return CoordinateWidget().clean(value)
         except ValueError as error:

@@ -1,4 +1,5 @@
 from collections.abc import Hashable
+from functools import cached_property
 from typing import Any
 
 from django.core.exceptions import ValidationError
@@ -93,7 +94,7 @@ def _describe_cell_error(error: ValidationError) -> str:
 
 
 class CourseResource(CatalogueResource):
-    id = Field("id", COURSE_ID_COLUMN, TextWidget(), readonly=True)
+    id = Field("id", COURSE_ID_COLUMN, CourseWidget(), readonly=True)
     name = Field("name", "コース名", TextWidget())
     name_kana = Field("name_kana", "よみがな", ReadingWidget())
     name_en = Field("name_en", "英語名", TextWidget())
@@ -116,7 +117,7 @@ class CourseResource(CatalogueResource):
         if row[COURSE_ID_COLUMN] is None:
             return None
         try:
-            course = CourseWidget().clean(row[COURSE_ID_COLUMN])
+            course: Course = self.fields["id"].widget.clean(row[COURSE_ID_COLUMN])
         except ValueError as error:
             message = f"{error}新しいコースは、この欄を空にしてください。"
             raise ValidationError({"id": message}) from error
@@ -155,5 +156,11 @@ class HoleResource(CatalogueResource):
             message = f"{course.pk} は「{course.name}」です。コースIDとコース名を確認してください。"
             raise ValidationError({"course_name": message})
         self.register_key((course.pk, section, number), row)
-        hole: Hole | None = course.holes.filter(section=section, number=number).first()
+        hole = self.holes_by_key.get((course.pk, section, number))
+        if hole:
+            hole.course = course
         return hole
+
+    @cached_property
+    def holes_by_key(self) -> dict[tuple[str, str | None, int], Hole]:
+        return {(hole.course_id, hole.section, hole.number): hole for hole in Hole.objects.all()}

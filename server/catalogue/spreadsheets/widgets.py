@@ -13,7 +13,7 @@ from openpyxl.cell.cell import ERROR_CODES
 
 from catalogue.models import Course, Prefecture
 from catalogue.spreadsheets.table import normalize_text
-from catalogue.validation import COORDINATE_DECIMAL_PLACES, normalize_reading
+from catalogue.validation import COORDINATE_DECIMAL_PLACES, normalize_name, normalize_reading
 
 DECIMAL_PATTERN = re.compile(r"[+-]?[0-9]{1,9}(\.[0-9]+)?")
 
@@ -31,7 +31,7 @@ class TextWidget(CellWidget):
             )
         if value in ERROR_CODES:
             raise ValueError(f"数式のエラー（{value}）が入っています。")
-        return "" if value is None else str(value).strip()
+        return "" if value is None else normalize_name(str(value))
 
 
 class OptionalTextWidget(CellWidget):
@@ -96,6 +96,8 @@ class PrefectureWidget(CellWidget):
 
     def clean(self, value: object, row: Any = None, **kwargs: Any) -> Prefecture:
         text = normalize_text(value)
+        if not text:
+            raise ValueError("都道府県を入力してください。")
         if text not in self.prefectures_by_alias:
             raise ValueError(
                 f"「{text}」は都道府県名ではありません。「千葉県」の形で入力してください。"
@@ -107,14 +109,18 @@ class PrefectureWidget(CellWidget):
 
 
 class CourseWidget(CellWidget):
+    @cached_property
+    def courses_by_id(self) -> dict[str, Course]:
+        return Course.objects.select_related("prefecture").in_bulk()
+
     def clean(self, value: object, row: Any = None, **kwargs: Any) -> Course:
         course_id = normalize_text(value)
         if not course_id:
             raise ValueError("コースIDを入力してください。")
-        course = Course.objects.filter(pk=course_id.lower()).first()
+        course = self.courses_by_id.get(course_id.lower())
         if course is None:
             raise ValueError(f"「{course_id}」というIDのコースはありません。")
         return course
 
-    def render(self, value: Course | None, obj: Any = None, **kwargs: Any) -> str:
-        return value.pk if value else ""
+    def render(self, value: Course | str | None, obj: Any = None, **kwargs: Any) -> str:
+        return value.pk if isinstance(value, Course) else value or ""

@@ -25,7 +25,7 @@ class XlsxFormat(XLSX):  # type: ignore[misc]
         with closing(workbook):
             for sheet in workbook.worksheets:
                 # Some programs store a wrong used range, which would truncate the rows.
-                sheet.reset_dimensions()  # type: ignore[attr-defined]
+                sheet.reset_dimensions()
             sheets = [sheet for sheet in workbook.worksheets if has_header_row(sheet.values)]
             if len(sheets) > 1:
                 titles = "、".join(sheet.title for sheet in sheets)

@@ -173,3 +173,7 @@ def test_a_katakana_search_matches_the_reading(staff_client, course, create_cour
     create_course(id="c00002", name_kana="べつ")
 
     assert list_course_ids(staff_client, q="シケン") == [course.pk]
+
+
+def test_the_filters_show_their_counts(staff_client, hole, draft):
+    assert "ホールなし (1)" in staff_client.get(COURSES_URL, {"_facets": "True"}).text

@@ -57,6 +57,14 @@ def test_importing_a_new_course_twice_is_refused(staff_client):
     )
 
 
+def test_decomposed_kana_and_no_break_spaces_are_normalized(staff_client):
+    content = create_csv("コースID,コース名", "c00001,試験\u00a0コ\u3099ルフ場")
+
+    import_file(staff_client, "course", content)
+
+    assert Course.objects.get().name == "試験 ゴルフ場"
+
+
 def test_a_blank_status_keeps_the_stored_status(staff_client):
     import_file(staff_client, "course", create_csv("コースID,コース名,状態", "c00001,改名,"))
 

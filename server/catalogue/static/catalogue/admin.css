@@ -12,9 +12,14 @@
   width: 100%;
 }
 
-.import-errors td:not(:last-child),
-.import-changes :is(th, td) {
+.import-errors td:not(:last-child) {
   white-space: nowrap;
+}
+
+.import-changes :is(th, td) {
+  min-width: 2em;
+  padding: 6px 4px;
+  font-size: 0.75rem;
 }
 
 .import-changes {
