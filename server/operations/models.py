@@ -11,6 +11,7 @@ COMPONENT_LABELS = {
     "forecast": "天気予報の取得",
     "amedas": "アメダスの取得",
     "radar": "雨雲レーダーの取得",
+    "radar-tiles": "雨雲レーダー画像の取得",
     "overpass": "OpenStreetMapの取得",
     "job:forecasts.tasks.refresh_requested_forecasts": "定期処理：予報の更新",
     "job:forecasts.tasks.delete_expired_forecasts": "定期処理：古い予報の削除",
