@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import catalogue from '../../assets/catalogue.json';
 import {
@@ -38,6 +38,7 @@ describe('the first result', () => {
     ['a kanji outside the basic plane', '𠮷川市', '吉川市'],
     ['a variation selector', '葛\u{E0100}飾区', '葛飾区'],
     ['a homophonous kanji', '富士の森', '富士の杜ゴルフクラブ'],
+    ['kanji for a name in kana', '東京読売', '東京よみうりカントリークラブ'],
     ['a repeated kanji for 々', '佐佐町', '佐々町'],
     ['ず for づ', 'ぬまず', '沼津市'],
     ['a missing voiced sound mark', 'かるいさわ', '軽井沢町'],

@@ -48,7 +48,9 @@ export function suggestMunicipalities(index: SearchIndex, query: string): Search
     matches.forEach((cost, entry) => {
       if (cost <= MAX_EXACT_NAME_COST) addMatch(suggestions, entry, MAX_QUERY_LENGTH - length);
     });
-  for (const term of splitDistinctiveWords(normalizeQuery(query))) {
+  // One character, such as the 北 of a course's layout, rarely means a municipality.
+  const terms = splitDistinctiveWords(normalizeQuery(query)).filter((term) => term.length > 1);
+  for (const term of terms) {
     addExactMatches(matchTerm(municipalities, term), term.length);
     forEachMatchingPrefix(municipalities, term, addExactMatches);
   }

@@ -1,9 +1,9 @@
 import type { SearchEntry, SearchIndex } from './searchIndex';
 import type { SearchKeys } from './searchKeys';
 
-const NGRAM_LENGTH = 2;
+const NGRAM_LENGTH = 3;
 
-// An inverted index filled on demand: building it for every bigram would delay the first search,
+// An inverted index filled on demand: building it for every n-gram would delay the first search,
 // and the keystrokes of one query share their first characters.
 const postingListsByIndex = new WeakMap<SearchIndex, Map<string, SearchEntry[]>>();
 
@@ -15,8 +15,9 @@ function getPostingList(
   const postingLists = postingListsByIndex.get(entries) ?? new Map<string, SearchEntry[]>();
   postingListsByIndex.set(entries, postingLists);
   const cacheKey = `${keysName}:${ngram}`;
+  const candidates = postingLists.get(cacheKey.slice(0, -1)) ?? entries;
   const postingList =
-    postingLists.get(cacheKey) ?? entries.filter((entry) => entry[keysName].includes(ngram));
+    postingLists.get(cacheKey) ?? candidates.filter((entry) => entry[keysName].includes(ngram));
   postingLists.set(cacheKey, postingList);
   return postingList;
 }

@@ -22,13 +22,31 @@ const CLUB_WORD_VARIANTS = /[cg]c(?=(?:[cg]c)*(?![a-z]))|かんつ|倶楽部?|(?
 const CLUB_WORDS_AND_SPACES =
   /^(?:ざ|the) |かんとりー?|ごるふ(?:場|じょう)?|くらぶ|こーす|country|golf|club|course|\s/;
 
-const V_SYLLABLE_SPELLINGS: Record<string, string> = {
+const APPROXIMATE_SPELLINGS: Record<string, string> = {
   ゔぁ: 'ば',
   ゔぃ: 'び',
   ゔぇ: 'べ',
   ゔぉ: 'ぼ',
+  // An IME converts these words to kanji, but some names spell them in kana (さいたま市).
+  読売: 'よみうり',
+  埼玉: 'さいたま',
+  筑波: 'つくば',
+  陸奥: 'むつ',
+  津軽: 'つがる',
+  奥入瀬: 'おいらせ',
+  磐城: 'いわき',
+  常陸那珂: 'ひたちなか',
+  霞が浦: 'かすみがうら',
+  水上: 'みなかみ',
+  芦原: 'あわら',
+  員弁: 'いなべ',
+  竜野: 'たつの',
+  淡路: 'あわじ',
+  香川: 'かがわ',
+  讃岐: 'さぬき',
+  浮羽: 'うきは',
 };
-const V_SYLLABLES = /ゔ[ぁぃぇぉ]/g;
+const RESPELLED_WORDS = new RegExp(Object.keys(APPROXIMATE_SPELLINGS).join('|'), 'g');
 const REPEATED_KANJI = /(.)々/g;
 const PARTICLE_AFTER_KANJI = new RegExp(`([${KANJI}])[かけのつ之乃](?=[${KANJI}]|$)`, 'g');
 const LONG_VOWELS =
@@ -58,7 +76,7 @@ export function normalizeText(text: string): string {
  */
 export function approximateText(normalizedText: string): string {
   const expandedText = normalizedText
-    .replace(V_SYLLABLES, (syllable) => V_SYLLABLE_SPELLINGS[syllable] ?? syllable)
+    .replace(RESPELLED_WORDS, (word) => APPROXIMATE_SPELLINGS[word] ?? word)
     .replace(REPEATED_KANJI, '$1$1');
   return foldSimilarCharacters(expandedText)
     .replace(PARTICLE_AFTER_KANJI, '$1')

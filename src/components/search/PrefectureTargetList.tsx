@@ -13,6 +13,8 @@ import { MissingCourseHint } from './MissingCourseHint';
 
 /** Fills a tall phone's first frame; each section's header and footer count as items. */
 const INITIAL_ITEM_COUNT = 20;
+/** In screen heights. The default of 21 would mount a whole prefecture. */
+const WINDOW_SIZE = 5;
 
 interface PrefectureTargetListProps {
   contents: PrefectureContents;
@@ -50,6 +52,7 @@ export function PrefectureTargetList({
       )}
       stickySectionHeadersEnabled
       initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       ListFooterComponent={targetType === 'course' ? MissingCourseHint : undefined}
     />
