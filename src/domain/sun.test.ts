@@ -1,4 +1,4 @@
-import { getDayPhase, getSunTimes, isNightAt } from './sun';
+import { getDayPhase, getSunTimes, isNightAt, isNightStep } from './sun';
 import { formatTimestamp } from './time';
 
 const tokyo = { lat: 35.658, lon: 139.741 };
@@ -9,6 +9,10 @@ it('is night in Tokyo at 18:00 in January', () => {
 
 it('is day in Tokyo at 18:00 in June', () => {
   expect(isNightAt(Date.parse('2027-06-21T18:00:00+09:00'), tokyo)).toBe(false);
+});
+
+it('counts a 3-hour step from just before sunrise as day', () => {
+  expect(isNightStep(Date.parse('2027-01-16T06:00:00+09:00'), 3, tokyo)).toBe(false);
 });
 
 it.each(['00:00', '23:59'])('gives the sun times of the same day in Japan at %s', (clockTime) => {

@@ -1,13 +1,9 @@
 import { getPosition, getTimes } from 'suncalc';
 
-import { JAPAN_UTC_OFFSET_MS, MINUTE_MS } from './time';
+import type { Coordinate } from './geo';
+import { HOUR_MS, JAPAN_UTC_OFFSET_MS, MINUTE_MS } from './time';
 
 export type DayPhase = 'day' | 'dusk' | 'night';
-
-interface Position {
-  lat: number;
-  lon: number;
-}
 
 export interface SunTimes {
   sunrise: number;
@@ -17,7 +13,7 @@ export interface SunTimes {
 const TWILIGHT_ALTITUDE_DEG = 6;
 
 /** Returns sunrise and sunset, to the nearest minute, on the day in Japan that contains `time`. */
-export function getSunTimes(time: number, { lat, lon }: Position): SunTimes {
+export function getSunTimes(time: number, { lat, lon }: Coordinate): SunTimes {
   const { sunrise, sunset } = getTimes(
     new Date(time),
     lat,
@@ -29,13 +25,18 @@ export function getSunTimes(time: number, { lat, lon }: Position): SunTimes {
   return { sunrise: roundToMinute(sunrise), sunset: roundToMinute(sunset) };
 }
 
-export function isNightAt(time: number, position: Position): boolean {
+export function isNightAt(time: number, position: Coordinate): boolean {
   const { sunrise, sunset } = getSunTimes(time, position);
   return time < sunrise || time >= sunset;
 }
 
+/** A step that starts before sunrise but is mostly daylight counts as day. */
+export function isNightStep(time: number, stepHours: number, position: Coordinate): boolean {
+  return isNightAt(time, position) && isNightAt(time + (stepHours * HOUR_MS) / 2, position);
+}
+
 /** `dusk` is the time around both sunrise and sunset. */
-export function getDayPhase(time: number, { lat, lon }: Position): DayPhase {
+export function getDayPhase(time: number, { lat, lon }: Coordinate): DayPhase {
   const { altitude } = getPosition(new Date(time), lat, lon);
   if (altitude > TWILIGHT_ALTITUDE_DEG) return 'day';
   return altitude < -TWILIGHT_ALTITUDE_DEG ? 'night' : 'dusk';

@@ -87,7 +87,7 @@ function CourseDetail({ course, tab, onTabChange }: CourseDetailProps): ReactEle
         heroAction={
           <Button
             size="small"
-            icon="golf-tee"
+            icon="clock-outline"
             label={t('round.entry')}
             onPress={() => navigation.navigate('RoundForecast', { courseId: course.id })}
           />

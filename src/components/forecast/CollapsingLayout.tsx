@@ -10,7 +10,7 @@ interface CollapsingLayoutProps {
   header: CollapsingHeader;
   /** Scrolls away. Touches pass through it to the list. */
   hero: ReactNode;
-  /** A button over the hero's bottom right corner. */
+  /** A button over the hero's top right corner. */
   heroAction?: ReactNode;
   /** Follows the hero up and then stays. */
   toolbar: ReactNode;
@@ -35,7 +35,7 @@ export function CollapsingLayout({
     <View className="flex-1 overflow-hidden">
       <Animated.View style={[styles.header, collapseStyle]}>
         <View
-          className="flex-row flex-wrap items-end gap-1.5 px-4 pb-6 pt-3"
+          className="flex-row flex-wrap items-start gap-1.5 px-4 pb-6 pt-3"
           style={styles.touchableChildren}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >

@@ -72,7 +72,7 @@ export function ExtendedForecast({ target }: { target: Target }): ReactElement {
           <Button
             variant="secondary"
             size="small"
-            icon="golf-tee"
+            icon="clock-outline"
             className="flex-1"
             label={t('round.entryForDate', { date: formatDate(selectedDayStart) })}
             onPress={() =>

@@ -36,7 +36,8 @@ export function ShortForecast({
   const { t } = useTranslation();
   const [stepHours, setStepHours] = useState(initialStepHours);
   // The toggle answers in the tap's frame; the chart and the rows follow without blocking it.
-  const { steps, rows } = useForecastRows(query.data, useDeferredValue(stepHours));
+  const shownStepHours = useDeferredValue(stepHours);
+  const { steps, rows } = useForecastRows(query.data, shownStepHours);
   const currentHour = useNow(HOUR_MS);
   const currentStep = query.data && findStepAt(query.data, currentHour);
 
@@ -63,7 +64,13 @@ export function ShortForecast({
         <>
           {notices}
           {(query.isPending || steps.length > 0) && (
-            <ChartPanel forecast={query.data} steps={steps} target={target} control={stepToggle} />
+            <ChartPanel
+              forecast={query.data}
+              steps={steps}
+              stepHours={shownStepHours}
+              target={target}
+              control={stepToggle}
+            />
           )}
         </>
       }

@@ -14,6 +14,7 @@ export function ComparisonLink(): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable
+      aria-label={t('round.comparison.title')}
       onPress={() => navigation.navigate('Comparison')}
       className="flex-row items-center gap-3 rounded-panel border border-outline bg-panel p-3"
     >

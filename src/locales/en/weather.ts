@@ -51,5 +51,5 @@ export const weather: typeof ja = {
     fog: 'Fog',
   },
   twoReasons: '{{first}}, {{second}}',
-  credit: 'Adapted from Open-Meteo.com (JMA, ECMWF)',
+  credit: 'Adapted from Open-Meteo.com',
 };

@@ -49,5 +49,5 @@ export const weather = {
     fog: '霧',
   },
   twoReasons: '{{first}}と{{second}}',
-  credit: '気象データ: Open-Meteo.com（気象庁・ECMWF）を加工',
+  credit: 'Open-Meteo.com のデータを加工',
 };

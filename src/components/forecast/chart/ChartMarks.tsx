@@ -3,8 +3,8 @@ import { Circle, G, Line, Path, Rect, Text, type TextProps } from 'react-native-
 
 import type { ForecastStep } from '@/api/types';
 import { classifyDay } from '@/domain/calendar';
-import { getStepTime, groupSteps } from '@/domain/forecastSteps';
-import { isNightAt } from '@/domain/sun';
+import { getStepTime, groupSteps, type StepHours } from '@/domain/forecastSteps';
+import { isNightStep } from '@/domain/sun';
 import type { Target } from '@/domain/target';
 import { DAY_MS, formatMonthDay, getJapanClock } from '@/domain/time';
 import { getWindBand } from '@/domain/wind';
@@ -37,10 +37,11 @@ function ChartLabel(textProps: TextProps): ReactElement {
 
 export function NightBands({
   steps,
+  stepHours,
   target,
-}: MarkProps & { target: Target; belowChart: true }): ReactElement {
+}: MarkProps & { stepHours: StepHours; target: Target; belowChart: true }): ReactElement {
   const outlines = steps.map((step, index) =>
-    isNightAt(getStepTime(step), target)
+    isNightStep(getStepTime(step), stepHours, target)
       ? `M${index * columnWidth} 0h${columnWidth}v${windBottom}h${-columnWidth}Z`
       : '',
   );

@@ -6,6 +6,7 @@ import type { ForecastSet, ForecastStep } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Skeleton } from '@/components/ui/Skeleton';
+import type { StepHours } from '@/domain/forecastSteps';
 import type { Target } from '@/domain/target';
 
 import { IssueTime } from '../IssueTime';
@@ -16,11 +17,18 @@ interface ChartPanelProps {
   /** Undefined while loading. */
   forecast: ForecastSet | undefined;
   steps: ForecastStep[];
+  stepHours: StepHours;
   target: Target;
   control?: ReactNode;
 }
 
-export function ChartPanel({ forecast, steps, target, control }: ChartPanelProps): ReactElement {
+export function ChartPanel({
+  forecast,
+  steps,
+  stepHours,
+  target,
+  control,
+}: ChartPanelProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Panel className="mb-2.5 gap-2 py-3">
@@ -34,7 +42,7 @@ export function ChartPanel({ forecast, steps, target, control }: ChartPanelProps
         {control}
       </View>
       {forecast ? (
-        <ForecastChart steps={steps} target={target} />
+        <ForecastChart steps={steps} stepHours={stepHours} target={target} />
       ) : (
         <View className="px-3" style={{ height: CHART_LAYOUT.height }}>
           <Skeleton className="grow rounded-chip" />

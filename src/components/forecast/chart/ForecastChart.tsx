@@ -6,6 +6,7 @@ import { Defs, LinearGradient, Stop } from 'react-native-svg';
 import { AreaChart } from 'react-native-svg-charts';
 
 import type { ForecastStep } from '@/api/types';
+import type { StepHours } from '@/domain/forecastSteps';
 import type { Target } from '@/domain/target';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme';
@@ -25,12 +26,14 @@ const MIN_TEMPERATURE_SPAN_C = 6;
 
 interface ForecastChartProps {
   steps: ForecastStep[];
+  stepHours: StepHours;
   target: Target;
 }
 
 /** The temperature as a curve over the wind as bars, one column for each step. */
 export const ForecastChart = memo(function ForecastChart({
   steps,
+  stepHours,
   target,
 }: ForecastChartProps): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +64,7 @@ export const ForecastChart = memo(function ForecastChart({
           svg={{ fill: `url(#${gradientId})` }}
         >
           <FillGradient id={gradientId} />
-          <NightBands belowChart steps={steps} target={target} />
+          <NightBands belowChart steps={steps} stepHours={stepHours} target={target} />
           <TimeAxis steps={steps} />
           <WindBars steps={steps} />
           <TemperatureLine steps={steps} />

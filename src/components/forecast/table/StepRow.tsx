@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { ForecastStep } from '@/api/types';
 import { WeatherIcon } from '@/components/artwork/WeatherIcon';
 import { AppText } from '@/components/ui/AppText';
-import { getStepTime } from '@/domain/forecastSteps';
+import { getStepTime, type StepHours } from '@/domain/forecastSteps';
 import { RATING_THRESHOLDS } from '@/domain/rating';
-import { isNightAt } from '@/domain/sun';
+import { isNightStep } from '@/domain/sun';
 import type { Target } from '@/domain/target';
 import { formatClockTime, getJapanClock } from '@/domain/time';
 import { formatPercent, formatPrecipitation } from '@/domain/units';
@@ -18,7 +18,13 @@ import { colors } from '@/theme';
 import { WindArrow } from '../WindArrow';
 import { columnStyles } from './columns';
 
-export function StepRow({ step, target }: { step: ForecastStep; target: Target }): ReactElement {
+interface StepRowProps {
+  step: ForecastStep;
+  stepHours: StepHours;
+  target: Target;
+}
+
+export function StepRow({ step, stepHours, target }: StepRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isStacked = useIsLargeText();
@@ -49,7 +55,7 @@ export function StepRow({ step, target }: { step: ForecastStep; target: Target }
     </>
   );
   const weatherCell = (
-    <WeatherIcon symbol={step.symbol} isNight={isNightAt(time, target)} size={30} />
+    <WeatherIcon symbol={step.symbol} isNight={isNightStep(time, stepHours, target)} size={30} />
   );
   const temperatureCell = <AppText weight="bold">{temperature}</AppText>;
   const precipitationCell = (

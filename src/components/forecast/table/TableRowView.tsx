@@ -26,7 +26,7 @@ export const TableRowView = memo(function TableRowView({
     <View className="border-x border-outline bg-panel" style={{ height: row.height }}>
       {row.kind === 'day' && <DayRow time={row.time} target={target} />}
       {row.kind === 'fallbackModel' && <FallbackModelRow />}
-      {row.kind === 'step' && <StepRow step={row.step} target={target} />}
+      {row.kind === 'step' && <StepRow step={row.step} stepHours={row.stepHours} target={target} />}
     </View>
   );
 });

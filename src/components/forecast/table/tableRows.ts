@@ -7,7 +7,7 @@ type RowContent =
   | { kind: 'columns' }
   | { kind: 'day'; time: number }
   | { kind: 'fallbackModel'; time: number }
-  | { kind: 'step'; time: number; step: ForecastStep };
+  | { kind: 'step'; time: number; step: ForecastStep; stepHours: StepHours };
 
 /** Rows have known heights, so that the list can jump to a day that it has not rendered. */
 export type TableRow = RowContent & { key: string; offset: number; height: number };
@@ -50,7 +50,7 @@ export function createTableRows(
     for (const step of daySteps) {
       const time = getStepTime(step);
       if (step === firstFallbackStep) contents.push({ kind: 'fallbackModel', time });
-      contents.push({ kind: 'step', time, step });
+      contents.push({ kind: 'step', time, step, stepHours });
     }
   }
 
