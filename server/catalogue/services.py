@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from catalogue.models import CatalogueVersion
@@ -11,7 +11,11 @@ INITIAL_VERSION = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def get_catalogue_version() -> datetime:
-    return CatalogueVersion.objects.values_list("changed_at", flat=True).first() or INITIAL_VERSION
+    # Runs for every catalogue request, where building a QuerySet costs more than the query.
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT changed_at FROM catalogue_catalogueversion")
+        row = cursor.fetchone()
+    return row[0] if row else INITIAL_VERSION
 
 
 @transaction.atomic

@@ -26,7 +26,7 @@ def compute_etag(content: bytes) -> str:
 
 def render_json(data: Any) -> RenderedJson:
     body = JSONRenderer().render(data)
-    return RenderedJson(gzip.compress(body, compresslevel=6, mtime=0), compute_etag(body))
+    return RenderedJson(gzip.compress(body, mtime=0), compute_etag(body))
 
 
 def create_json_response(

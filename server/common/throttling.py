@@ -3,7 +3,7 @@ import time
 from typing import TYPE_CHECKING
 
 from django.conf import settings
-from django.core.cache import cache
+from django.core.cache import BaseCache, caches
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
@@ -11,6 +11,7 @@ if TYPE_CHECKING:
     from rest_framework.views import APIView
 
 WINDOW_SECONDS = 60
+MAX_BATCH_SIZE = 20
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
@@ -22,17 +23,28 @@ class ClientAddressThrottle(BaseThrottle):
     """
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
+        limit: int = settings.THROTTLE_REQUESTS_PER_MINUTE
         window_index = int(time.time() // WINDOW_SECONDS)
         key = f"throttle:{_get_subscriber(self.get_ident(request) or '')}:{window_index}"
-        try:
-            request_count = cache.incr(key)
-        except ValueError:
-            cache.add(key, 1, timeout=WINDOW_SECONDS)
-            request_count = 1
-        return request_count <= settings.THROTTLE_REQUESTS_PER_MINUTE
+        # A Redis round trip costs as much as the rest of a stored response, so each process
+        # reports its requests in batches, none larger than 1 % of the limit.
+        batch_size = max(1, min(MAX_BATCH_SIZE, limit // 100))
+        process_cache = caches["throttle"]
+        is_batch_complete = _increment(process_cache, key, 1) % batch_size == 0
+        if is_batch_complete and _increment(caches["default"], key, batch_size) > limit:
+            process_cache.set(f"{key}:refused", True, WINDOW_SECONDS)
+        return f"{key}:refused" not in process_cache
 
     def wait(self) -> float:
         return WINDOW_SECONDS - time.time() % WINDOW_SECONDS
+
+
+def _increment(cache: BaseCache, key: str, delta: int) -> int:
+    try:
+        return cache.incr(key, delta)
+    except ValueError:
+        cache.add(key, delta, WINDOW_SECONDS)
+        return delta
 
 
 def _get_subscriber(address: str) -> str:

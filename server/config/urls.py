@@ -1,5 +1,8 @@
 from django.contrib import admin
-from django.urls import include, path
+from django.urls import include, path, re_path
+from django.views.decorators.csrf import csrf_exempt
+
+from common.errors import handle_not_found
 
 urlpatterns = [
     path("", include("forecasts.urls")),
@@ -10,6 +13,8 @@ urlpatterns = [
     path("", include("ads.urls")),
     path("", include("operations.urls")),
     path("admin/", admin.site.urls),
+    # Django skips handler404 in development, where the API keeps its error shape as well.
+    re_path(r"^(?!admin)", csrf_exempt(handle_not_found)),
 ]
 
 handler400 = "common.errors.handle_bad_request"

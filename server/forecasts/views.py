@@ -13,7 +13,7 @@ from forecasts.serializers import ForecastQuerySerializer, ForecastSetSerializer
 from forecasts.services import get_forecast_set
 
 # Bounds how long a process serves a target that staff have moved or withdrawn.
-LOCAL_COPY_SECONDS = 120
+LOCAL_COPY_SECONDS = 300
 
 
 class ForecastView(APIView):

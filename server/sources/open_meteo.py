@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Any, NamedTuple
 
 from django.conf import settings
+from django.views.decorators.debug import sensitive_variables
 
 from sources.errors import SourceFormatError
 from sources.http import parse_json, send_request
@@ -59,6 +60,7 @@ EXPECTED_UNITS = {
 }
 
 
+@sensitive_variables()
 def fetch_hourly_series(
     model: WeatherModel, positions: Sequence[tuple[float, float]]
 ) -> list[HourlySeries]:

@@ -11,7 +11,10 @@ def fail_with(monkeypatch):
     )
 
 
-def test_unknown_path_gets_a_json_404(client):
+@pytest.mark.parametrize("is_debug", [False, True])
+def test_unknown_path_gets_a_json_404(client, settings, is_debug):
+    settings.DEBUG = is_debug
+
     response = client.get("/unknown")
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")

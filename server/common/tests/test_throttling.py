@@ -1,4 +1,5 @@
 import pytest
+from django.core.cache import caches
 
 pytestmark = pytest.mark.django_db
 
@@ -74,3 +75,18 @@ def test_clients_behind_the_trusted_proxy_are_counted_separately(send_request):
     send_request(forwarded_for="203.0.113.1")
 
     assert send_request(forwarded_for="203.0.113.2").status_code == 200
+
+
+def test_limit_is_shared_between_processes(send_request):
+    send_request()
+    caches["throttle"].clear()
+
+    assert send_request().status_code == 429
+
+
+def test_batched_counting_exceeds_the_limit_by_less_than_one_batch(send_request, settings):
+    settings.THROTTLE_REQUESTS_PER_MINUTE = 300
+
+    status_codes = [send_request().status_code for _ in range(305)]
+
+    assert status_codes == [200] * 302 + [429] * 3

@@ -128,6 +128,12 @@ CACHES: dict[str, dict[str, Any]] = {
         "LOCATION": "local",
         "OPTIONS": {"MAX_ENTRIES": 8000},
     },
+    # Per-process request counts, kept apart so that many clients cannot evict those copies.
+    "throttle": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "throttle",
+        "OPTIONS": {"MAX_ENTRIES": 20000},
+    },
 }
 if REDIS_URL:
     CACHES["default"] = {
@@ -141,7 +147,8 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
-    task: {"task": task, "schedule": schedule}
+    # Runs that queue up during a worker outage expire instead of all running afterwards.
+    task: {"task": task, "schedule": schedule, "options": {"expires": 3600}}
     for task, schedule in {
         "forecasts.tasks.refresh_requested_forecasts": timedelta(minutes=2),
         "forecasts.tasks.delete_expired_forecasts": timedelta(hours=1),
