@@ -84,7 +84,7 @@ describe('the star (acceptance check 2)', () => {
     await pressControl('Remove from My Course');
     await pressControl('Back');
 
-    expect(screen.getByText('Save the courses you play')).toBeVisible();
+    expect(screen.getByText('Save your courses')).toBeVisible();
   });
 });
 

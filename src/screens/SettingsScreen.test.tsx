@@ -65,7 +65,7 @@ describe('Delete my local data', () => {
     await deleteLocalData();
 
     await pressControl('Home', 'tab');
-    expect(screen.getByText('Save the courses you play')).toBeVisible();
+    expect(screen.getByText('Save your courses')).toBeVisible();
     expect(screen.queryByText('Recently viewed')).toBeNull();
     await pressControl('History', 'tab');
     expect(screen.getByText('No history yet')).toBeVisible();

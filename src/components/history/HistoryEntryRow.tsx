@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import type { AccessibilityProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { TargetRow } from '@/components/ui/TargetRow';
 import { usePrefecture, useTarget } from '@/hooks/useCatalogue';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenTarget } from '@/hooks/useOpenTarget';
 import type { HistoryEntry } from '@/stores/history';
 import { colors } from '@/theme';
 
-interface HistoryEntryRowProps extends AccessibilityProps {
+interface HistoryEntryRowProps extends Omit<PressableProps, 'children'> {
   entry: HistoryEntry;
   timeLabel: string;
 }
@@ -17,16 +16,15 @@ interface HistoryEntryRowProps extends AccessibilityProps {
 export function HistoryEntryRow({
   entry,
   timeLabel,
-  ...accessibilityProps
+  ...pressableProps
 }: HistoryEntryRowProps): ReactElement {
   const { formatName } = useFormatters();
-  const openTarget = useOpenTarget();
   const target = useTarget(entry);
   const prefecture = usePrefecture(target?.prefectureCode);
 
   return (
     <TargetRow
-      {...accessibilityProps}
+      {...pressableProps}
       targetType={entry.targetType}
       name={target ? formatName(target) : entry.name}
       detail={prefecture && formatName(prefecture)}
@@ -35,7 +33,6 @@ export function HistoryEntryRow({
           {timeLabel}
         </AppText>
       }
-      onPress={() => openTarget(entry)}
     />
   );
 }

@@ -6,6 +6,7 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { formatClockTime } from '@/domain/time';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { type HistoryEntry, removeHistoryEntry, restoreHistoryEntry } from '@/stores/history';
 import { showToast } from '@/stores/toast';
 import { colors } from '@/theme';
@@ -20,6 +21,7 @@ export const SwipeableHistoryRow = memo(function SwipeableHistoryRow({
   entry: HistoryEntry;
 }): ReactElement {
   const { t } = useTranslation();
+  const openTarget = useOpenTarget();
   const [isSwiping, setIsSwiping] = useState(false);
 
   function removeWithUndo(): void {
@@ -50,11 +52,12 @@ export const SwipeableHistoryRow = memo(function SwipeableHistoryRow({
         </View>
       )}
     >
-      {/* The release that ends a swipe must not count as a tap on the row. */}
-      <View className="bg-canvas px-4" style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>
+      <View className="bg-canvas px-4">
         <HistoryEntryRow
           entry={entry}
           timeLabel={formatClockTime(Date.parse(entry.viewedAt))}
+          // The release that ends a swipe must not count as a tap.
+          onPress={isSwiping ? undefined : () => openTarget(entry)}
           accessibilityActions={[{ name: 'delete', label: t('history.remove') }]}
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'delete') removeWithUndo();

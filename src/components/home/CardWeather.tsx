@@ -28,24 +28,27 @@ export function CardWeather({
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="mt-1 flex-row items-center gap-2">
         <WeatherIcon symbol={step.symbol} isNight={isNight} size={30} />
         <AppText className="shrink">{t(`weather.symbols.${step.symbol}`)}</AppText>
       </View>
-      <View className="mt-3 min-h-[26px] flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
-        <Reading
-          label={t('weather.high')}
-          value={formatTemperature(today.maxTempC)}
-          color={colors.temperature}
-        />
-        <Reading
-          label={t('weather.low')}
-          value={formatTemperature(today.minTempC)}
-          color={colors.info}
-        />
-        <Reading label={t('home.maxWind')} value={formatWindSpeedWithUnit(windMs)} className="grow">
-          <WindArrow windMs={windMs} windFromDeg={windFromDeg} size={14} />
-        </Reading>
+      {/* A pill that wraps goes above, so the coloured numbers stay on the darkest ground. */}
+      <View className="mt-2 min-h-[26px] flex-row flex-wrap-reverse items-center gap-x-2.5 gap-y-1.5">
+        <View className="shrink grow flex-row flex-wrap gap-x-2.5">
+          <Reading
+            label={t('weather.high')}
+            value={formatTemperature(today.maxTempC)}
+            color={colors.temperature}
+          />
+          <Reading
+            label={t('weather.low')}
+            value={formatTemperature(today.minTempC)}
+            color={colors.info}
+          />
+          <Reading label={t('home.maxWind')} value={formatWindSpeedWithUnit(windMs)}>
+            <WindArrow windMs={windMs} windFromDeg={windFromDeg} size={14} />
+          </Reading>
+        </View>
         {showsRating && rating && (
           // The pill's own tint is translucent, and the landscape would lower its contrast.
           <View className="shrink rounded-full bg-black/70">
@@ -61,14 +64,13 @@ interface ReadingProps {
   label: string;
   value: string;
   color?: string;
-  className?: string;
   /** Drawn between the label and the value. */
   children?: ReactNode;
 }
 
-function Reading({ label, value, color, className = '', children }: ReadingProps): ReactElement {
+function Reading({ label, value, color, children }: ReadingProps): ReactElement {
   return (
-    <View className={`flex-row items-center gap-1 ${className}`}>
+    <View className="flex-row items-center gap-1">
       <AppText variant="caption">{label}</AppText>
       {children}
       <AppText variant="label" weight="bold" color={color}>
@@ -82,11 +84,11 @@ function Reading({ label, value, color, className = '', children }: ReadingProps
 export function CardWeatherSkeleton(): ReactElement {
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="mt-1 flex-row items-center gap-2">
         <Skeleton className="h-[30px] w-[30px] rounded-full" />
         <Skeleton className="h-4 w-24 rounded-full" />
       </View>
-      <View className="mt-3 flex-row items-center justify-between">
+      <View className="mt-2 flex-row items-center justify-between">
         <Skeleton className="h-3.5 w-3/5 rounded-full" />
         <Skeleton className="h-[26px] w-20 rounded-full" />
       </View>

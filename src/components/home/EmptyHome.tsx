@@ -15,7 +15,7 @@ import { RecentHistory } from './RecentHistory';
 const SCENE = { symbol: 'partly_cloudy', dayPhase: 'dusk' } as const;
 /** Continues the sky behind the status bar, which the content does not scroll under. */
 const STATUS_BAR_COLOR = createLandscapePalette(SCENE.symbol, SCENE.dayPhase, 0).zenith;
-const LANDSCAPE_HEIGHT_RATIO = 0.5;
+const LANDSCAPE_HEIGHT_RATIO = 0.51;
 
 /** Home while My Course is empty. */
 export function EmptyHome({ onAddCourse }: { onAddCourse: () => void }): ReactElement {
@@ -33,9 +33,9 @@ export function EmptyHome({ onAddCourse }: { onAddCourse: () => void }): ReactEl
             {t('common.appName')}
           </AppText>
         </View>
-        <View className="px-4 pb-4">
+        <View className="-mt-7 px-4 pb-4">
           <HomeRoundsSection />
-          <View className="gap-2 pb-5 pt-2">
+          <View className="gap-1.5 pb-5">
             <AppText role="heading" variant="headline" className="text-center">
               {t('home.emptyTitle')}
             </AppText>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { HistoryEntryRow } from '@/components/history/HistoryEntryRow';
 import { AppText } from '@/components/ui/AppText';
 import { DAY_MS, formatClockTime, formatMonthDay, getDayOffset } from '@/domain/time';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useNow } from '@/stores/clock';
 import { useHistoryStore } from '@/stores/history';
 
@@ -12,6 +13,7 @@ const RECENT_ENTRY_COUNT = 5;
 
 export function RecentHistory(): ReactElement | null {
   const { t } = useTranslation();
+  const openTarget = useOpenTarget();
   const entries = useHistoryStore((state) => state.entries);
   const today = useNow(DAY_MS);
   if (entries.length === 0) return null;
@@ -31,6 +33,7 @@ export function RecentHistory(): ReactElement | null {
         <HistoryEntryRow
           key={entry.id}
           entry={entry}
+          onPress={() => openTarget(entry)}
           timeLabel={formatViewTime(Date.parse(entry.viewedAt))}
         />
       ))}

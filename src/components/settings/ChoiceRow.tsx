@@ -27,7 +27,7 @@ export function ChoiceRow<Value extends string | number>({
         <Icon name={icon} size={20} color={iconColor} />
         <AppText className="shrink">{controlProps.label}</AppText>
       </View>
-      <View className="min-w-36 shrink">
+      <View className="min-w-[45%] shrink">
         <SegmentedControl {...controlProps} />
       </View>
     </View>

@@ -3,9 +3,8 @@ import type { home as ja } from '../ja/home';
 export const home: typeof ja = {
   title: 'My Course',
   addCourse: 'Add a course',
-  emptyTitle: 'Save the courses you play',
-  emptyMessage:
-    'Add them to My Course to see today’s weather and wind as soon as you open the app.',
+  emptyTitle: 'Save your courses',
+  emptyMessage: 'See today’s weather and wind as soon as you open the app.',
   recentTitle: 'Recently viewed',
   maxWind: 'Max',
   weatherLabel:

@@ -2,7 +2,7 @@ export const home = {
   title: 'マイコース',
   addCourse: 'コースを追加',
   emptyTitle: 'いつものコースを登録',
-  emptyMessage: 'マイコースに追加すると、今日の天気と風を\nひらいてすぐ確認できます。',
+  emptyMessage: 'マイコースに追加すると、\n今日の天気と風がすぐにわかります。',
   recentTitle: '最近見た場所',
   maxWind: '最大',
   weatherLabel:
