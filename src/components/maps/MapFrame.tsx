@@ -11,6 +11,8 @@ import { MapButton } from './MapButton';
 import { MapPanel } from './MapPanel';
 
 const EDGE_GAP = 10;
+/** Room for one button, so that the header keeps its width when the reset button appears. */
+const CONTROLS_MIN_WIDTH = 44 + EDGE_GAP;
 
 interface MapFrameProps extends Omit<MapViewProps, 'camera' | 'padding' | 'onCameraChange'> {
   viewport: MapViewport;
@@ -42,28 +44,31 @@ export function MapFrame({
       }
     >
       <MapView {...mapProps} camera={camera} padding={padding} onCameraChange={setCamera} />
-      <View
-        pointerEvents="box-none"
-        className="absolute left-2.5 right-[60px] top-0 gap-1.5 pt-2.5"
-        onLayout={({ nativeEvent }) => updateMetrics({ headerHeight: nativeEvent.layout.height })}
-      >
-        {header}
-      </View>
-      <View
-        pointerEvents="box-none"
-        className="absolute right-0 top-0 items-end gap-2 pr-2.5 pt-2.5"
-        onLayout={({ nativeEvent: { layout } }) =>
-          updateMetrics({ controlsWidth: layout.width, controlsHeight: layout.height })
-        }
-      >
-        {controls}
-        {!isFitted && (
-          <MapButton
-            icon="fit-to-screen-outline"
-            label={t('windMap.resetView')}
-            onPress={fitToBounds}
-          />
-        )}
+      <View pointerEvents="box-none" className="flex-row items-start gap-1.5 pl-2.5">
+        <View
+          pointerEvents="box-none"
+          className="flex-1 gap-1.5 pt-2.5"
+          onLayout={({ nativeEvent }) => updateMetrics({ headerHeight: nativeEvent.layout.height })}
+        >
+          {header}
+        </View>
+        <View
+          pointerEvents="box-none"
+          className="items-end gap-2 pr-2.5 pt-2.5"
+          style={{ minWidth: CONTROLS_MIN_WIDTH }}
+          onLayout={({ nativeEvent: { layout } }) =>
+            updateMetrics({ controlsWidth: layout.width, controlsHeight: layout.height })
+          }
+        >
+          {controls}
+          {!isFitted && (
+            <MapButton
+              icon="fit-to-screen-outline"
+              label={t('windMap.resetView')}
+              onPress={fitToBounds}
+            />
+          )}
+        </View>
       </View>
       <View
         pointerEvents="box-none"
