@@ -31,9 +31,17 @@ async function scrollToText(page: Page, text: string): Promise<void> {
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
+async function waitForCover(page: Page): Promise<void> {
+  await expect(page.getByTestId('cover-image').locator('img').first()).toHaveJSProperty(
+    'naturalWidth',
+    1200,
+  );
+}
+
 test('article list', async ({ app, page, language }) => {
   await app.open('/articles');
   await expect(page.getByRole('button', { name: /^風速5メートル/ })).toBeVisible();
+  await waitForCover(page);
   await app.captureScreen('articles');
   await page.getByRole('tab', { name: LABELS[language].gear }).click();
   await app.captureScreen('articles-gear');
@@ -78,7 +86,7 @@ test('article without an image', async ({ api, app, page }) => {
 test('article list offline', async ({ app, page, context }) => {
   await app.open('/articles');
   await expect(page.getByRole('button', { name: /^風速5メートル/ })).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await waitForCover(page);
   await context.setOffline(true);
   await app.captureScreen('articles-offline');
 });

@@ -1,4 +1,5 @@
 from datetime import datetime, time
+from typing import Any
 
 from django.utils import timezone
 from rest_framework import serializers
@@ -7,7 +8,7 @@ from ads.models import Ad
 from images.services import build_image_url
 
 
-class AdSerializer(serializers.Serializer[Ad]):
+class AdSerializer(serializers.Serializer[Any]):
     """A sponsor banner in the ratio 320:50. The app stops showing it after `endsAt`."""
 
     id = serializers.CharField()

@@ -30,7 +30,7 @@ class ArticleQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class ArticleSerializer(serializers.Serializer[Article]):
+class ArticleSerializer(serializers.Serializer[Any]):
     """A published article."""
 
     id = serializers.CharField()

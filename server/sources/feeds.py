@@ -24,6 +24,8 @@ MAX_ENTRY_COUNT = 50
 IMAGE_TIMEOUT_SECONDS = 10
 # Publishing systems write the Unix epoch or year 1 for an unknown date.
 VALID_YEARS = range(1990, 2100)
+# feedparser tries these last; they accept any bytes and garble Japanese text.
+FALLBACK_ENCODINGS = ("windows-1252", "iso-8859-2")
 
 
 class ImageHostNotAllowedError(SourceError):
@@ -86,8 +88,11 @@ def _parse_document(content: bytes, content_type: str) -> Any:
     )
     error = document.get("bozo_exception")
     # feedparser recovers what it can from truncated XML, which would shorten a stored article.
-    if isinstance(error, SAXException | feedparser.CharacterEncodingUnknown):
+    if isinstance(error, SAXException):
         raise SourceFormatError(f"The feed is not well-formed XML: {error}")
+    is_misdeclared = isinstance(error, feedparser.CharacterEncodingOverride)
+    if is_misdeclared and document.encoding in FALLBACK_ENCODINGS:
+        raise SourceFormatError("The feed is not valid in its declared character encoding")
     if not document.get("version"):
         raise SourceFormatError("The reply is neither RSS nor Atom")
     return document

@@ -24,7 +24,7 @@ export function SponsorAdBanner(): ReactElement | null {
       role="link"
       aria-label={t('ads.accessibilityLabel', { text: ad.altText })}
       onPress={() => openWebLink(ad.linkUrl)}
-      className="mx-3 my-1.5 min-h-11 flex-row items-center justify-center gap-2"
+      className="mx-4 my-1.5 min-h-11 flex-row items-center justify-center gap-2"
     >
       <View className="rounded-md border border-outline px-1.5 py-0.5">
         <AppText

@@ -19,7 +19,8 @@ class FeedAdmin(admin.ModelAdmin[Feed]):
         ("取り込み", {"fields": ["publishes_immediately", "is_active", *STATUS_FIELDS]}),
     ]
     readonly_fields = STATUS_FIELDS
-    list_display = ["name", *STATUS_FIELDS]
+    list_display = ["id", "name", *STATUS_FIELDS]
+    list_display_links = ["name"]
     actions = ["import_now"]
 
     @admin.display(description="状況")

@@ -71,5 +71,6 @@ def _make_link_absolute(link: Tag, base_url: str) -> None:
 
 class _EntryConverter(MarkdownConverter):
     def escape(self, text: str, parent_tags: set[str]) -> str:
+        escaped_text = super().escape(text, parent_tags)  # type: ignore[misc]  # Not in the stubs.
         # An exclamation mark directly before a link would turn the link into an image.
-        return re.sub(r"!$", r"\\!", super().escape(text, parent_tags))
+        return re.sub(r"!$", r"\\!", escaped_text)

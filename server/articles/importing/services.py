@@ -6,6 +6,7 @@ from articles.importing.report import ImportReport, describe_source_error
 from articles.models import Feed
 from common.backoff import apply_backoff
 from common.locks import try_advisory_lock
+from operations.models import FEED_NAME_PREFIX, ComponentStatus
 from operations.services import record_failure, record_success
 from sources.errors import SourceBackoffError, SourceError
 from sources.feeds import FeedEntry, fetch_feed
@@ -13,7 +14,7 @@ from sources.feeds import FeedEntry, fetch_feed
 
 def import_feed(feed: Feed) -> None:
     """Add and update the feed's articles, and store the outcome on the feed. Deletes nothing."""
-    source_name = f"feed:{feed.id}"
+    source_name = f"{FEED_NAME_PREFIX}{feed.id}"
     feed_row = Feed.objects.filter(id=feed.id)
     with try_advisory_lock(source_name) as is_acquired:
         if not is_acquired:
@@ -33,6 +34,13 @@ def import_feed(feed: Feed) -> None:
         now = timezone.now()
         feed_row.update(last_checked_at=now, last_success_at=now, last_result=report.format_text())
         record_success(source_name)
+
+
+def delete_inactive_feed_statuses() -> None:
+    """A paused or deleted feed would otherwise keep its last failure in /health forever."""
+    active_names = [f"{FEED_NAME_PREFIX}{feed.id}" for feed in Feed.objects.filter(is_active=True)]
+    feed_statuses = ComponentStatus.objects.filter(name__startswith=FEED_NAME_PREFIX)
+    feed_statuses.exclude(name__in=active_names).delete()
 
 
 def _import_entries(feed: Feed, entries: list[FeedEntry]) -> ImportReport:

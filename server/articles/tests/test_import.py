@@ -119,3 +119,15 @@ def test_the_job_imports_only_active_feeds(feed, http_mock, monkeypatch, is_acti
     import_feeds()
 
     assert Article.objects.count() == expected_count
+
+
+def test_reports_a_failing_feed_in_health_until_it_is_paused(feed, http_mock, client):
+    http_mock.get(feed.url).respond(500)
+    import_feed(feed)
+    assert f"feed:{feed.id}" in client.get("/health").text
+
+    feed.is_active = False
+    feed.save()
+    import_feeds()
+
+    assert f"feed:{feed.id}" not in client.get("/health").text

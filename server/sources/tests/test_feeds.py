@@ -12,8 +12,8 @@ ALLOWED_HOSTS = ["img.partner.test"]
 
 @pytest.fixture
 def read_feed(http_mock):
-    def read(content):
-        http_mock.get(FEED_URL).respond(content=content, content_type="application/xml")
+    def read(content, content_type="application/xml"):
+        http_mock.get(FEED_URL).respond(content=content, content_type=content_type)
         return fetch_feed(FEED_URL)
 
     return read
@@ -55,10 +55,18 @@ def test_reads_an_rss_1_entry(read_feed):
 
 
 @pytest.mark.parametrize("encoding", ["UTF-8", "Shift_JIS", "EUC-JP"])
-def test_reads_the_declared_encoding(read_feed, encoding):
-    [entry] = read_feed(create_rss(create_item(title="風を読む"), encoding=encoding))
+@pytest.mark.parametrize("content_type", ["application/rss+xml", "text/xml", "text/html"])
+def test_reads_the_declared_encoding(read_feed, encoding, content_type):
+    [entry] = read_feed(create_rss(create_item(title="風を読む"), encoding=encoding), content_type)
 
     assert entry.title == "風を読む"
+
+
+def test_rejects_text_that_is_not_in_the_declared_encoding(read_feed):
+    content = create_rss(create_item(title="風を読む"), encoding="Shift_JIS")
+
+    with pytest.raises(SourceFormatError, match="character encoding"):
+        read_feed(content.replace(b"Shift_JIS", b"UTF-8"))
 
 
 def test_reads_a_feed_with_a_byte_order_mark(read_feed):

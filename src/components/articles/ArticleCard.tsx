@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Article } from '@/api/articles';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { joinJapanesePhrases } from '@/domain/japanesePhrases';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors } from '@/theme';
 
@@ -44,7 +45,7 @@ export const ArticleCard = memo(function ArticleCard({
           weight="bold"
           numberOfLines={isLargeText ? undefined : 3}
         >
-          {article.title}
+          {isFeatured ? joinJapanesePhrases(article.title) : article.title}
         </AppText>
         <AppText variant="caption" color={colors.muted}>
           {dateLabel}

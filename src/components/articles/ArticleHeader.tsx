@@ -6,6 +6,7 @@ import type { Article } from '@/api/articles';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { estimateReadingMinutes } from '@/domain/articles';
+import { joinJapanesePhrases } from '@/domain/japanesePhrases';
 import { colors } from '@/theme';
 
 import { CATEGORY_STYLES } from './categoryStyles';
@@ -19,8 +20,8 @@ export function ArticleHeader({ article }: { article: Article }): ReactElement {
   return (
     <View className="items-start gap-3 border-b border-outline py-6">
       <Pill label={categoryLabel} color={CATEGORY_STYLES[article.category].color} />
-      <AppText role="heading" variant="title" className="self-stretch">
-        {article.title}
+      <AppText role="heading" aria-label={article.title} variant="title" className="self-stretch">
+        {joinJapanesePhrases(article.title)}
       </AppText>
       <View className="self-stretch">
         <AppText variant="label" weight="bold">

@@ -10,7 +10,7 @@ export const articles = {
   dateFormat: 'YYYY年M月D日',
   readingTime: '約{{minutes}}分で読めます',
   emptyTitle: 'まだ記事がありません',
-  emptyMessage: '新しい記事が公開されると、ここに表示されます。',
+  emptyMessage: '公開されると、ここに表示されます。',
   emptyCategoryMessage: 'このカテゴリーの記事は、まだ公開されていません。',
   showAll: 'すべての記事を見る',
   reload: '更新する',
