@@ -17,6 +17,7 @@ import { PlaceholderAdBanner } from '../services/PlaceholderAdBanner';
 import { SvgMapView } from '../services/SvgMapView';
 import { createStubAdapter } from '../stub-server/axiosAdapter';
 import { createStubState, type StubState } from '../stub-server/state';
+import { FakeUpdatesServer } from './FakeUpdatesServer';
 
 /** A Saturday morning. */
 export const DEFAULT_NOW = '2027-01-16T08:12:00+09:00';
@@ -52,6 +53,7 @@ export async function renderApp({
 
   const services: AppServices = {
     api: createApiClient('http://api.test', createStubAdapter(stub)),
+    openUpdatesSocket: new FakeUpdatesServer().openSocket,
     MapView: SvgMapView,
     AdBanner: PlaceholderAdBanner,
     location: deviceLocation,

@@ -1,4 +1,10 @@
-import { type AxiosAdapter, type AxiosResponse, create, isAxiosError } from 'axios';
+import {
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+} from 'axios';
 import * as v from 'valibot';
 
 import { SECOND_MS } from '@/domain/time';
@@ -24,51 +30,71 @@ export interface ApiClient {
   baseUrl: string;
   /** Resolves to the validated body, or rejects with an `ApiError`. */
   getJson<Body>(request: ApiRequest<Body>, signal?: AbortSignal): Promise<Body>;
+  /** Resolves once the image at the absolute `url` has loaded, or rejects with an `ApiError`. */
+  probeImage(source: ApiSource, url: string, signal?: AbortSignal): Promise<void>;
 }
 
 export function createApiClient(baseUrl: string, adapter?: AxiosAdapter): ApiClient {
   const http = create({ baseURL: baseUrl, adapter, validateStatus: null });
   const retryTimes = new Map<ApiSource, number>();
 
-  async function sendRequest(
-    { path, params, timeoutMs = REQUEST_TIMEOUT_MS }: ApiRequest<unknown>,
-    signal?: AbortSignal,
-  ): Promise<AxiosResponse> {
+  async function sendRequest(path: string, config: AxiosRequestConfig): Promise<AxiosResponse> {
     try {
-      return await http.get(path, { params, signal, timeout: timeoutMs });
+      return await http.get(path, config);
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       throw new ApiError('network', `GET ${path} failed: ${error.message}`);
     }
   }
 
-  async function getJson<Body>(request: ApiRequest<Body>, signal?: AbortSignal): Promise<Body> {
-    const { source, path } = request;
+  /** Resolves only to a response with status 200, and applies the backoff of `source`. */
+  async function getResponse(
+    source: ApiSource,
+    path: string,
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     const retryTime = retryTimes.get(source) ?? 0;
     if (Date.now() < retryTime) {
       throw new ApiError('rateLimited', `Source ${source} is in backoff`, retryTime);
     }
 
-    const response = await sendRequest(request, signal);
+    const response = await sendRequest(path, config);
     if (response.status === 429) {
       const nextRetryTime = Date.now() + getBackoffMs(response);
       retryTimes.set(source, nextRetryTime);
       throw new ApiError('rateLimited', `GET ${path} returned 429`, nextRetryTime);
     }
+    if (response.status !== 200) {
+      const kind = response.status === 404 ? 'notFound' : 'refused';
+      throw new ApiError(kind, `GET ${path} returned ${response.status}`);
+    }
+    return response;
+  }
 
+  async function getJson<Body>(request: ApiRequest<Body>, signal?: AbortSignal): Promise<Body> {
+    const { source, path, params, timeoutMs = REQUEST_TIMEOUT_MS } = request;
+    const response = await getResponse(source, path, { params, signal, timeout: timeoutMs });
     const body = parseBody(request, response);
     synchronizeClock(getServerTime(response));
     return body;
   }
 
-  return { baseUrl, getJson };
+  async function probeImage(source: ApiSource, url: string, signal?: AbortSignal): Promise<void> {
+    const { headers, data } = await getResponse(source, url, {
+      signal,
+      timeout: REQUEST_TIMEOUT_MS,
+      responseType: 'arraybuffer',
+    });
+    // A captive portal answers every request with status 200.
+    if (!data || !String(headers['content-type']).startsWith('image/')) {
+      throw new ApiError('invalidResponse', `GET ${url} returned no image`);
+    }
+  }
+
+  return { baseUrl, getJson, probeImage };
 }
 
 function parseBody<Body>({ path, schema }: ApiRequest<Body>, response: AxiosResponse): Body {
-  if (response.status !== 200) {
-    const kind = response.status === 404 ? 'notFound' : 'refused';
-    throw new ApiError(kind, `GET ${path} returned ${response.status}`);
-  }
   const result = v.safeParse(schema, response.data, { abortEarly: true });
   if (!result.success) {
     throw new ApiError('invalidResponse', `GET ${path} returned ${v.summarize(result.issues)}`);

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import type { ReactElement } from 'react';
 
 import { useCatalogueRefresh } from '@/hooks/useCatalogueRefresh';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { colors } from '@/theme';
 
 import { linking } from './linking';
@@ -17,6 +18,7 @@ const HOME_STATE = { routes: [{ name: 'MainTabs' }] };
 /** `startsAtHome` ignores the link that opened the app, whose screen may be the one that crashed. */
 export function AppNavigation({ startsAtHome }: { startsAtHome: boolean }): ReactElement {
   useCatalogueRefresh();
+  useLiveUpdates();
   return (
     <NavigationContainer
       theme={THEME}

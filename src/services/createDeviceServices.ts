@@ -6,10 +6,12 @@ import { deviceLocation } from './deviceLocation';
 import { GoogleMapView } from './GoogleMapView';
 import { SponsorAdBanner } from './SponsorAdBanner';
 import type { AppServices } from './types';
+import { createUpdatesSocketOpener } from './updatesSocket';
 
 export function createDeviceServices(): AppServices {
   return {
     api: createApiClient(getApiUrl()),
+    openUpdatesSocket: createUpdatesSocketOpener(getApiUrl()),
     MapView: GoogleMapView,
     AdBanner: SponsorAdBanner,
     location: deviceLocation,

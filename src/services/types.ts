@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ApiClient } from '@/api/client';
 
 import type { MapViewProps } from './mapView';
+import type { OpenUpdatesSocket } from './updatesSocket';
 
 export interface LocationService {
   /** Asks for foreground permission; null when it is denied or no position arrives in time. */
@@ -20,6 +21,7 @@ export interface CatalogueFile {
 /** What an entry point hands to the app. */
 export interface AppServices {
   api: ApiClient;
+  openUpdatesSocket: OpenUpdatesSocket;
   MapView: ComponentType<MapViewProps>;
   AdBanner: ComponentType;
   location: LocationService;

@@ -1,0 +1,28 @@
+import { expect, test } from './harness';
+
+test.use({ locale: 'en-US', viewport: { width: 320, height: 568 } });
+
+test('station markers from the server do not overlap in Kanto at 320 pt', async ({ app, page }) => {
+  await app.open('/course/c00468?tab=observations');
+
+  for (const layer of ['Wind', 'Temp', 'Rain']) {
+    await page.getByRole('radio', { name: layer }).click();
+    const markers = page.getByRole('button', { name: `, ${layer}` });
+    await expect(markers.nth(4)).toBeVisible();
+
+    const rects = await markers.evaluateAll((elements) =>
+      elements.map((element) => element.getBoundingClientRect().toJSON()),
+    );
+    const overlappingRects = rects.filter((rect) =>
+      rects.some(
+        (other) =>
+          other !== rect &&
+          rect.left < other.right &&
+          other.left < rect.right &&
+          rect.top < other.bottom &&
+          other.top < rect.bottom,
+      ),
+    );
+    expect(overlappingRects).toEqual([]);
+  }
+});

@@ -1,0 +1,16 @@
+export const observations = {
+  mapLabel: '周辺のアメダスの地図',
+  layersLabel: '地図に表示する観測値',
+  layers: { wind: '風', temperature: '気温', precipitation: '1時間雨量' },
+  legends: { temperature: '気温の凡例', precipitation: '1時間雨量の凡例' },
+  calm: '無風',
+  stationPosition: '{{distanceKm}} km・標高 {{elevationM}} m',
+  previousStation: '前の観測所',
+  nextStation: '次の観測所',
+  observedAt: '{{time}} 観測',
+  stale: '2時間以上前',
+  noLayerValues: 'この項目の観測値はありません',
+  emptyTitle: '近くの観測値がありません',
+  emptyMessage: '{{radiusKm}} km以内のアメダスから観測値が届いていません。',
+  credit: '出典：気象庁ホームページ（加工して作成）',
+};
