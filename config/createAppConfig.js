@@ -61,6 +61,7 @@ module.exports = function createAppConfig(projectRoot) {
           locationWhenInUsePermission: LOCATION_PURPOSE.en,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          locationFullAccuracyPermission: false,
           motionUsagePermission: false,
         },
       ],

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { useServices } from '@/services/ServicesContext';
 import { clearResponseCache } from '@/storage/responseCache';
@@ -20,6 +21,8 @@ export function useDeleteLocalData(): () => Promise<void> {
     await Promise.all([
       storesReset,
       clearResponseCache(),
+      Image.clearDiskCache(),
+      Image.clearMemoryCache(),
       deleteDownloadedCatalogue(catalogueFile),
     ]);
   };

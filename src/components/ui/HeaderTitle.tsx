@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { estimateWidthEm } from '@/domain/textWidth';
 import { textStyles } from '@/theme';
 
 import { AppText } from './AppText';
@@ -8,7 +9,6 @@ import { AppText } from './AppText';
 const MAX_FONT_SIZE = textStyles.heading.fontSize;
 const MIN_FONT_SIZE = 13;
 const MAX_FONT_SCALE = 1.3;
-const LATIN_WIDTH_EM = 0.6;
 
 interface HeaderTitleProps {
   title: string;
@@ -45,8 +45,4 @@ export function HeaderTitle({ title, subtitle, subtitleColor }: HeaderTitleProps
       )}
     </View>
   );
-}
-
-function estimateWidthEm(text: string): number {
-  return [...text].reduce((total, character) => total + (character <= '~' ? LATIN_WIDTH_EM : 1), 0);
 }

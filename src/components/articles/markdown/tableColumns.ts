@@ -1,5 +1,7 @@
 import type { ASTNode } from 'react-native-markdown-display';
 
+import { estimateWidthEm } from '@/domain/textWidth';
+
 import { getPlainText, TABLE_FONT_SIZE } from './typography';
 
 export interface TableColumn {
@@ -11,7 +13,6 @@ export interface TableColumn {
 
 const WRAPPED_COLUMN_WIDTH_EM = 4.5;
 const MAX_WORD_WIDTH_EM = 12;
-const LATIN_CHARACTER_WIDTH_EM = 0.6;
 const LATIN_WORDS = /[!-~]+/g;
 
 /** Short cells stay on one line, long ones wrap, and no Latin word or number is split. */
@@ -32,9 +33,4 @@ export function measureColumns(table: ASTNode): TableColumn[] {
       flexGrow: Math.sqrt(1 + textWidthEm - minWidthEm),
     };
   });
-}
-
-function estimateWidthEm(text: string): number {
-  const latinCount = text.match(/[ -~]/g)?.length ?? 0;
-  return latinCount * LATIN_CHARACTER_WIDTH_EM + text.length - latinCount;
 }
