@@ -16,6 +16,7 @@ import { usePrefecture } from '@/hooks/useCatalogue';
 import { useForecast } from '@/hooks/useForecast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useNow } from '@/stores/clock';
 import { colors } from '@/theme';
@@ -33,6 +34,7 @@ export function CourseCard({ course, loadDelayMs }: CourseCardProps): ReactEleme
   const { t } = useTranslation();
   const { formatName, formatTemperature } = useFormatters();
   const openTarget = useOpenTarget();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const target = createCourseTarget(course);
   const query = useForecast(target, 'short', { enabled: useHasElapsed(loadDelayMs) });
@@ -56,15 +58,16 @@ export function CourseCard({ course, loadDelayMs }: CourseCardProps): ReactEleme
   return (
     <View className="overflow-hidden rounded-card border border-outline bg-panel">
       <Touchable aria-label={label} onPress={() => openTarget(target)} className="px-4 py-3.5">
-        {outlook && (
+        {/* Large text covers the whole card, the sun and the flag included. */}
+        {outlook && !isLargeText && (
           <Landscape
             symbol={outlook.step.symbol}
             dayPhase={getDayPhase(now, course)}
             variant="card"
           />
         )}
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <View className={isLargeText ? 'flex-col gap-1' : 'flex-row gap-3'}>
+          <View className="shrink grow">
             <AppText variant="heading">{name}</AppText>
             <View className="flex-row flex-wrap items-center gap-x-2">
               <AppText variant="caption">{prefectureName}</AppText>

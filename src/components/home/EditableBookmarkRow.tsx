@@ -70,7 +70,9 @@ export const EditableBookmarkRow = memo(function EditableBookmarkRow({
           onAccessibilityAction={performMoveAction}
           className="flex-1 justify-center py-2.5"
         >
-          <AppText weight="bold">{name}</AppText>
+          <AppText weight="bold" maxFontSizeMultiplier={1.5}>
+            {name}
+          </AppText>
           <AppText variant="caption" color={colors.muted}>
             {prefecture ? formatName(prefecture) : t('home.unlisted')}
           </AppText>

@@ -15,7 +15,7 @@ export const home: typeof ja = {
   remove: 'Remove',
   edit: {
     start: 'Edit My Course',
-    title: 'Edit courses',
+    title: 'Edit',
     hint: 'Drag a handle to change the order.',
     remove: 'Remove {{name}} from My Course',
     position: '{{name}}, {{position}} of {{total}}',

@@ -13,7 +13,7 @@ export const home = {
   remove: '外す',
   edit: {
     start: 'マイコースを編集',
-    title: '並べ替え・削除',
+    title: '編集',
     hint: '右のつまみをドラッグして並べ替えます。',
     remove: '{{name}}をマイコースから外す',
     position: '{{name}}、{{total}}件中{{position}}番目',
