@@ -50,7 +50,7 @@ it.each([
 ])('lists the nines of %s', (_, holes, expectedNames) => {
   const nines = listNines(holes);
 
-  expect(nines.map((nine) => formatNine(nine, nines))).toEqual(expectedNames);
+  expect(nines.map((nine) => formatNine(nine, nines, (section) => section))).toEqual(expectedNames);
 });
 
 it('follows the last of three nines with the first', () => {

@@ -102,9 +102,13 @@ function getHoleTime({ teeTime, hasLunch }: RoundPlan, index: number): number {
 }
 
 /** Names a nine as a scorecard does: "OUT", "East IN", "19–27", or "West" for a nine-hole section. */
-export function formatNine({ section, firstNumber }: Nine, nines: Nine[]): string {
+export function formatNine(
+  { section, firstNumber }: Nine,
+  nines: Nine[],
+  formatSection: (section: string) => string,
+): string {
   const isWholeSection = nines.filter((nine) => nine.section === section).length === 1;
-  if (section !== null && isWholeSection) return section;
+  if (section !== null && isWholeSection) return formatSection(section);
   const part = NINE_NAMES[firstNumber] ?? `${firstNumber}–${firstNumber + HOLES_PER_NINE - 1}`;
-  return section === null ? part : `${section} ${part}`;
+  return section === null ? part : `${formatSection(section)} ${part}`;
 }

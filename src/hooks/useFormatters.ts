@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { translateSectionName } from '@/domain/sectionName';
 import { formatMonthDay, getDayOffset, getJapanClock } from '@/domain/time';
 import { formatTemperature, formatWindSpeed, WIND_UNIT_LABELS } from '@/domain/units';
 import { getCompassPoint } from '@/domain/wind';
@@ -24,13 +25,14 @@ export interface Formatters {
   formatDate: (time: number) => string;
   /** As `formatDate`, after "今日" or "明日" where one applies. */
   formatRelativeDate: (time: number, now: number) => string;
+  formatSection: (section: string) => string;
   formatName: (named: { name: string; nameEn: string }) => string;
 }
 
 /** Returns formatters for the user's language and units. */
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const language = i18n.language === 'en' ? 'en' : 'ja';
   const windUnit = useSettingsStore((settings) => settings.windUnit);
   const tempUnit = useSettingsStore((settings) => settings.tempUnit);
 
@@ -56,6 +58,7 @@ export function useFormatters(): Formatters {
         if (dayOffset === 1) return t('common.tomorrowDate', { date: formatDate(time) });
         return formatDate(time);
       },
+      formatSection: (section) => translateSectionName(section, language),
       formatName: ({ name, nameEn }) => (language === 'en' && nameEn ? nameEn : name),
     };
   }, [t, language, windUnit, tempUnit]);

@@ -21,7 +21,7 @@ interface HoleListProps {
 
 export function HoleList({ plan, nines, holes, position }: HoleListProps): ReactElement {
   const { t } = useTranslation();
-  const { windUnitLabel } = useFormatters();
+  const { formatSection, windUnitLabel } = useFormatters();
   const playedNines = [plan.firstNine, plan.secondNine].slice(0, plan.holeCount / HOLES_PER_NINE);
   const notes = [
     holes.some((hole) => hole.wind) && t('round.holes.arrowNote'),
@@ -42,7 +42,7 @@ export function HoleList({ plan, nines, holes, position }: HoleListProps): React
         <Fragment key={nineIndex}>
           <View className="z-10 -mb-px flex-row flex-wrap items-center justify-between bg-raised px-3.5 py-2">
             <AppText variant="label" weight="bold">
-              {formatNine(nine, nines)}
+              {formatNine(nine, nines, formatSection)}
             </AppText>
             {nineIndex > 0 && plan.hasLunch && (
               <AppText variant="caption" color={colors.muted}>

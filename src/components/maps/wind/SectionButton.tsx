@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormatters } from '@/hooks/useFormatters';
 import { MAX_COMPACT_FONT_SCALE } from '@/hooks/useIsLargeText';
 
 interface SectionButtonProps {
@@ -18,7 +19,9 @@ interface SectionButtonProps {
 export function SectionButton({ sections, section, onChange }: SectionButtonProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'windMap' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const formatSection = (name: string | null): string => name ?? t('unnamedSection');
+  const formatters = useFormatters();
+  const formatSection = (name: string | null): string =>
+    name === null ? t('unnamedSection') : formatters.formatSection(name);
   return (
     <>
       <Touchable

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { findFollowingNine, formatNine, isSameNine, type Nine } from '@/domain/roundPlan';
+import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme';
 
 import { OptionGrid } from './OptionGrid';
@@ -17,6 +18,7 @@ export function HolesEditor({
   onChange,
 }: PlanEditorProps & { nines: Nine[] }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'round.plan' });
+  const { formatSection } = useFormatters();
 
   function renderNines(
     title: string,
@@ -24,7 +26,7 @@ export function HolesEditor({
     onSelect: (nine: Nine) => void,
   ): ReactElement {
     const options = nines.map((nine) => ({
-      label: formatNine(nine, nines),
+      label: formatNine(nine, nines, formatSection),
       isSelected: isSameNine(nine, selected),
       onSelect: () => onSelect(nine),
     }));

@@ -25,7 +25,7 @@ export function PlanChips({
   onChange,
 }: PlanEditorProps & { nines: Nine[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatSection } = useFormatters();
   // The name outlives `isOpen`, so that the sheet keeps its content while it fades out.
   const [editor, setEditor] = useState({ name: 'date' as EditorName, isOpen: false });
   const closeEditor = (): void => setEditor({ ...editor, isOpen: false });
@@ -54,7 +54,7 @@ export function PlanChips({
       {renderChip(
         'holes',
         t('round.plan.holesChip', {
-          nine: formatNine(plan.firstNine, nines),
+          nine: formatNine(plan.firstNine, nines, formatSection),
           holeCount: plan.holeCount,
         }),
       )}
