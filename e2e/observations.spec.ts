@@ -1,3 +1,5 @@
+import type { WebSocketRoute } from '@playwright/test';
+
 import { expect, test } from './harness';
 
 test.use({ locale: 'en-US', viewport: { width: 320, height: 568 } });
@@ -25,4 +27,16 @@ test('station markers from the server do not overlap in Kanto at 320 pt', async 
     );
     expect(overlappingRects).toEqual([]);
   }
+});
+
+test('an announcement on the socket refetches the observations', async ({ app, page }) => {
+  const sockets: WebSocketRoute[] = [];
+  await page.routeWebSocket(/\/updates$/, (socket) => void sockets.push(socket));
+  await app.open('/course/c00468?tab=observations');
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+  const nextRequest = page.waitForRequest(/\/observations\?/);
+
+  sockets.at(-1)!.send(JSON.stringify({ topic: 'observations' }));
+
+  expect(new URL((await nextRequest).url()).searchParams.get('radiusKm')).toBe('50');
 });

@@ -5,18 +5,24 @@ import { expect, test } from '../harness';
 const RADAR = '/course/c00468?tab=radar';
 const RETRY = { name: /再試行|Retry/ };
 
+async function waitForTiles(page: Page): Promise<void> {
+  await expect(page.getByRole('slider')).toBeVisible();
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+}
+
 async function seekToFraction(page: Page, fraction: number): Promise<void> {
   const slider = page.getByRole('slider');
   const { width } = (await slider.boundingBox())!;
   await slider.click({ position: { x: width * fraction, y: 22 } });
   await expect(page.getByRole('progressbar')).toBeHidden();
+  await waitForTiles(page);
 }
 
 test('approaching rain', async ({ api, app, context, page }) => {
   await api.setClock('2027-01-16T08:12:00+09:00');
   await api.useScenario('seasonal');
   await app.open(RADAR);
-  await expect(page.getByRole('slider')).toBeVisible();
+  await waitForTiles(page);
   await app.captureScreen('radar');
 
   await seekToFraction(page, 0.5);
@@ -33,6 +39,7 @@ test('storm with lightning', async ({ api, app, page }) => {
   await app.open('/municipality/131121/radar');
   await page.getByRole('button', { name: /雷の活動度を表示|Show lightning/ }).click();
   await expect(page.getByText(/激しい雷|Severe/)).toBeVisible();
+  await waitForTiles(page);
   await app.captureScreen('radar-lightning');
 });
 

@@ -45,6 +45,15 @@ it('reports a timeout like a missing connection', async () => {
   await expect(api.getJson(forecastRequest)).rejects.toMatchObject({ kind: 'network' });
 });
 
+it('rejects a probe that is answered with a web page', async () => {
+  const page = { status: 200, headers: { 'content-type': 'text/html' }, data: '<html>' };
+  const api = createApiClient('http://api.test', async (config) => ({ ...page, config }));
+
+  await expect(api.probeImage('radar', 'http://api.test/tile.png')).rejects.toMatchObject({
+    kind: 'invalidResponse',
+  });
+});
+
 describe('after a 429', () => {
   it.each([
     [undefined, 59_999],

@@ -22,17 +22,18 @@ it.each([
     10,
   ],
   ['rain ends at the first dry frame', { 0: 2, 5: 1, 10: 0, 15: 0 }, 'ending', 10],
+  ['a short pause does not end rain', { 0: 2, 5: 0, 10: 2, 15: 0 }, 'ending', 15],
   ['an unknown frame does not end rain', { 0: 2, 5: null, 10: 0 }, 'continuing', 5],
   ['rain in every frame continues past the last one', { 0: 2, 5: 4, 10: 1 }, 'continuing', 10],
 ])('%s', (_, classes, expectedKind, expectedMinutes) => {
   expect(summarizeClasses(classes)).toEqual({ kind: expectedKind, time: getTime(expectedMinutes) });
 });
 
-it('reports when rain resumes after a dry period', () => {
-  expect(summarizeClasses({ 0: 2, 5: 0, 10: 0, 15: 3 })).toEqual({
+it('reports when rain resumes after 20 dry minutes', () => {
+  expect(summarizeClasses({ 0: 2, 5: 0, 10: 0, 15: 0, 20: 0, 25: 3 })).toEqual({
     kind: 'pausing',
     time: getTime(5),
-    resumeTime: getTime(15),
+    resumeTime: getTime(25),
   });
 });
 

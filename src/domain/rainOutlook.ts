@@ -3,6 +3,8 @@ import { getFrameTime } from './radarFrames';
 import { HOUR_MS, MINUTE_MS } from './time';
 
 const FRAME_INTERVAL_MS = 5 * MINUTE_MS;
+/** A shorter dry period between two rainy ones is not reported as the end of the rain. */
+const MIN_PAUSE_MS = 20 * MINUTE_MS;
 
 export interface RainPeriod {
   startTime: number;
@@ -63,7 +65,9 @@ export function summarizeRain(periods: RainPeriod[]): RainOutlook {
 }
 
 function summarizeCurrentRain(periods: RainPeriod[]): RainOutlook {
-  const endIndex = periods.findIndex((period) => !isRainy(period));
+  const endIndex = periods.findIndex(
+    (period, index) => !isRainy(period) && !isShortPause(period, periods[index + 1]),
+  );
   const end = periods[endIndex];
   if (!end) return { kind: 'continuing', time: Math.max(...periods.map(({ endTime }) => endTime)) };
   if (end.intensityClass === null) return { kind: 'continuing', time: end.startTime };
@@ -71,6 +75,11 @@ function summarizeCurrentRain(periods: RainPeriod[]): RainOutlook {
   const nextRain = periods.slice(endIndex).find(isRainy);
   if (!nextRain) return { kind: 'ending', time: end.startTime };
   return { kind: 'pausing', time: end.startTime, resumeTime: nextRain.startTime };
+}
+
+function isShortPause(period: RainPeriod, nextPeriod: RainPeriod | undefined): boolean {
+  const isShort = period.endTime - period.startTime < MIN_PAUSE_MS;
+  return period.intensityClass === 0 && isShort && nextPeriod !== undefined && isRainy(nextPeriod);
 }
 
 function isRainy({ intensityClass }: RainPeriod): boolean {

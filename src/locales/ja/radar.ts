@@ -17,7 +17,7 @@ export const radar = {
   hoursAndMinutes: '{{hours}}時間{{minutes}}分',
   outdated: '更新が止まっています。最新の実況は{{time}}です。',
   unavailableTitle: '雨雲レーダーを表示できません',
-  unavailableMessage: '雨が降っている可能性もあります。少し待ってからお試しください。',
+  unavailableMessage: '雨が降っている可能性もあります。\n少し待ってからお試しください。',
   outlook: {
     loading: '雨雲を読み込み中…',
     unknown: 'この地点の雨の見通しは不明',

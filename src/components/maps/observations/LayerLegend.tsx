@@ -12,7 +12,7 @@ const PRECIPITATION_ITEMS = [
   { color: DRY_COLOR, label: '0' },
   ...GAUGE_BANDS.map(({ minimumMm, color }) => ({
     color,
-    label: minimumMm === 0 ? '<1' : `${minimumMm}+`,
+    label: minimumMm === 0 ? '<1' : String(minimumMm),
   })),
 ];
 
