@@ -118,6 +118,7 @@ export function selectHours(
   const { stepHours } = forecast;
   return forecast.steps.flatMap((step) => {
     const stepTime = getStepTime(step);
+    if (stepTime >= endTime || stepTime + stepHours * HOUR_MS <= startTime) return [];
     return Array.from({ length: stepHours }, (_, index) => stepTime + index * HOUR_MS)
       .filter((time) => time + HOUR_MS > startTime && time < endTime)
       .map((time) => ({

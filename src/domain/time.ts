@@ -34,7 +34,7 @@ export function getDayOffset(time: number, now: number): number {
 }
 
 export function formatJapanIsoTime(time: number): string {
-  return getJapanClock(time).format('YYYY-MM-DDTHH:mm:ss[+09:00]');
+  return `${new Date(time + JAPAN_UTC_OFFSET_MS).toISOString().slice(0, 19)}+09:00`;
 }
 
 /** Formats `time` as "8:05". */

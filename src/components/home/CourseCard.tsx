@@ -6,6 +6,7 @@ import type { Course } from '@/api/types';
 import { Landscape } from '@/components/artwork/Landscape';
 import { ForecastStatusBar } from '@/components/forecast/ForecastStatusBar';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Pill } from '@/components/ui/Pill';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,7 +22,6 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useNow } from '@/stores/clock';
 import { colors } from '@/theme';
 
-import { CardErrorNotice } from './CardErrorNotice';
 import { CardWeather, CardWeatherSkeleton } from './CardWeather';
 import { useCourseCardLabel } from './useCourseCardLabel';
 
@@ -100,7 +100,9 @@ export function CourseCard({ course, loadDelayMs }: CourseCardProps): ReactEleme
         )}
       </Touchable>
       <ForecastStatusBar query={query} className="mx-2 mb-2" />
-      {error && !forecast && <CardErrorNotice error={error} onRetry={() => void query.refetch()} />}
+      {error && !forecast && (
+        <ErrorNotice error={error} onRetry={query.refetch} className="mx-2 mb-2" />
+      )}
     </View>
   );
 }

@@ -15,7 +15,7 @@ const DURATION_MS = 3 * SECOND_MS;
 const DURATION_WITH_ACTION_MS = 6 * SECOND_MS;
 
 /** Keeps the toast below a header's buttons. */
-const TOP_OFFSET = 64;
+const TOP_OFFSET = 76;
 
 const TONES: Record<Toast['tone'], { icon: IconName; backgroundColor: string }> = {
   success: { icon: 'check-circle', backgroundColor: colors.accent },

@@ -33,6 +33,7 @@ interface CourseWindMapProps {
   now: number;
   /** Shown under the legend. */
   notice: ReactNode;
+  credit: ReactNode;
 }
 
 /** Half of a 44-point touch target. */
@@ -42,7 +43,13 @@ const HOLE_PRESS_RADIUS = 22;
 const SHORT_SCREEN_HEIGHT = 700;
 
 /** Holds what does not depend on the selected time: holes, selection, shot line and viewport. */
-export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps): ReactElement {
+export function CourseWindMap({
+  course,
+  steps,
+  now,
+  notice,
+  credit,
+}: CourseWindMapProps): ReactElement {
   const { t } = useTranslation();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const { sections, section, holes, selectedHole, selectHole } = useHoleSelection(course);
@@ -128,6 +135,7 @@ export function CourseWindMap({ course, steps, now, notice }: CourseWindMapProps
         </WindMapControls>
       }
       actions={renderActions()}
+      credit={credit}
       onPress={handleMapPress}
     />
   );

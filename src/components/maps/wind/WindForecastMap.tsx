@@ -34,6 +34,7 @@ interface WindForecastMapProps {
   header: ReactNode;
   controls: ReactNode;
   actions: ReactNode;
+  credit: ReactNode;
   onPress: (coordinate: Coordinate) => void;
 }
 
@@ -47,6 +48,7 @@ export function WindForecastMap({
   selectedHole,
   shotPoints,
   actions,
+  credit,
   ...frameProps
 }: WindForecastMapProps): ReactElement {
   const { t } = useTranslation();
@@ -81,6 +83,7 @@ export function WindForecastMap({
       ) : (
         <WindTimelineSkeleton />
       )}
+      {credit}
     </MapFrame>
   );
 }

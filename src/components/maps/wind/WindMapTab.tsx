@@ -10,6 +10,7 @@ import { useForecast } from '@/hooks/useForecast';
 import { useNow } from '@/stores/clock';
 
 import { CourseWindMap } from './CourseWindMap';
+import { WindCredit } from './WindCredit';
 
 export function WindMapTab({ course }: { course: Course }): ReactElement {
   const query = useForecast({ targetType: 'course', targetId: course.id }, 'short');
@@ -34,6 +35,7 @@ export function WindMapTab({ course }: { course: Course }): ReactElement {
       steps={steps}
       now={now}
       notice={<ForecastStatusBar query={query} />}
+      credit={forecast && <WindCredit forecast={forecast} />}
     />
   );
 }

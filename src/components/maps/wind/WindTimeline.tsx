@@ -87,7 +87,7 @@ export function WindTimelineSkeleton(): ReactElement {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className="h-[75px] gap-5 pt-1"
+      className="h-[91px] gap-5 pt-1"
     >
       <View className="flex-row justify-between">
         <Skeleton className="h-4 w-32 rounded-full" />
