@@ -5,7 +5,7 @@ const createAppConfig = require('./config/createAppConfig');
 
 // Development tools read this file too, so the check runs only when native projects are generated.
 function checkVariables(config) {
-  assertProductionVariables();
+  if (process.env.APP_VARIANT !== 'development') assertProductionVariables();
   return config;
 }
 

@@ -33,9 +33,10 @@ module.exports = function createAppConfig(projectRoot) {
       en: createLocale('Kazeyomi', LOCATION_PURPOSE.en),
       ja: createLocale('カゼヨミ', LOCATION_PURPOSE.ja),
     },
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: { bundleIdentifier: APP_ID, buildNumber: '1', config: { usesNonExemptEncryption: false } },
     android: {
       package: APP_ID,
+      versionCode: 1,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         monochromeImage: getAssetPath('monochrome-icon.png'),
