@@ -19,6 +19,7 @@ COMPONENT_LABELS = {
     "job:radar.tasks.refresh_radar_frames": "定期処理：雨雲レーダーの更新",
     "job:radar.tasks.delete_expired_tiles": "定期処理：古いレーダー画像の削除",
     "job:articles.tasks.import_feeds": "定期処理：提携記事の取り込み",
+    "job:articles.tasks.import_single_feed": "定期処理：フィード1件の取り込み",
     "job:catalogue.tasks.refresh_catalogue": "定期処理：コース情報の補完",
 }
 

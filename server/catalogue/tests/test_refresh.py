@@ -168,7 +168,8 @@ def test_a_partial_reply_changes_nothing_and_is_recorded(refresh, course):
     assert ComponentStatus.objects.get(name="overpass").failure_count == 1
 
 
-def test_a_retry_resumes_at_the_prefecture_that_failed(route, course):
+def test_a_retry_resumes_at_the_prefecture_that_failed(route, course, settings):
+    settings.CELERY_TASK_ALWAYS_EAGER = True
     Prefecture.objects.create(code=12, name="千葉県")
     complete_reply = httpx.Response(200, json={"elements": [create_boundary()]})
     route.side_effect = [complete_reply, httpx.Response(504), complete_reply]

@@ -146,18 +146,24 @@ CELERY_BROKER_URL = REDIS_URL or "memory://"
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
-CELERY_BEAT_SCHEDULE = {
-    # Runs that queue up during a worker outage expire instead of all running afterwards.
-    task: {"task": task, "schedule": schedule, "options": {"expires": 3600}}
-    for task, schedule in {
+# A short job must not wait behind a long one that the same worker has reserved.
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    # A run expires when the next one is due, so a worker outage leaves no backlog to work off.
+    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+    for task, interval in {
         "forecasts.tasks.refresh_requested_forecasts": timedelta(minutes=2),
         "forecasts.tasks.delete_expired_forecasts": timedelta(hours=1),
         "observations.tasks.refresh_observations": timedelta(minutes=1),
         "radar.tasks.refresh_radar_frames": timedelta(minutes=1),
         "radar.tasks.delete_expired_tiles": timedelta(minutes=10),
         "articles.tasks.import_feeds": timedelta(minutes=30),
-        "catalogue.tasks.refresh_catalogue": crontab(day_of_week="monday", hour=3, minute=0),
     }.items()
+}
+# Has no expiry, because its retries would inherit it.
+CELERY_BEAT_SCHEDULE["catalogue.tasks.refresh_catalogue"] = {
+    "task": "catalogue.tasks.refresh_catalogue",
+    "schedule": crontab(day_of_week="monday", hour=3, minute=0),
 }
 
 REST_FRAMEWORK = {

@@ -56,3 +56,9 @@ def test_scheduled_task_exists(task_name):
     celery_app.autodiscover_tasks(force=True)
 
     assert task_name in celery_app.tasks
+
+
+def test_catalogue_refresh_has_no_expiry_for_its_retries_to_inherit():
+    entry = settings.CELERY_BEAT_SCHEDULE["catalogue.tasks.refresh_catalogue"]
+
+    assert "expires" not in entry.get("options", {})
