@@ -79,6 +79,8 @@ def _store_records(catalogue: Record) -> None:
     _upsert_records(Prefecture, "code", catalogue["prefectures"])
     _upsert_records(Municipality, "code", catalogue["municipalities"])
     _upsert_records(Course, "id", courses)
+    # The upsert bypasses Course.save(), which sets this flag.
+    Course.objects.exclude(entrance_lat=None).update(had_entrance=True)
     Hole.objects.filter(course_id__in=[course["id"] for course in courses]).delete()
     Hole.objects.bulk_create(holes)
 

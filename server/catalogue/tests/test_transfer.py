@@ -135,3 +135,12 @@ def test_empty_database_does_not_overwrite_a_file(tmp_path):
         call_command("export_catalogue", path)
 
     assert path.read_text() == "previous content"
+
+
+def test_imported_entrance_is_marked_so_that_the_refresh_does_not_refill_it(catalogue, run_import):
+    course = catalogue["courses"][0]
+    course |= {"entranceLat": course["lat"], "entranceLon": course["lon"]}
+
+    run_import(catalogue)
+
+    assert Course.objects.get(had_entrance=True).id == course["id"]
