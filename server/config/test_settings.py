@@ -1,7 +1,9 @@
-"""Settings of pytest and mypy. Only DATABASE_URL comes from the environment or .env."""
+"""Settings of pytest and mypy. A developer's sources, bucket and mail server are never used."""
 
 import os
 
+# For the tests that start processes of their own. The test process itself uses no Redis.
+os.environ.setdefault("TEST_REDIS_URL", os.environ.get("REDIS_URL", ""))
 os.environ.update(
     DJANGO_DEBUG="true",
     REDIS_URL="",
@@ -12,6 +14,9 @@ os.environ.update(
     FORECAST_SOURCE_API_KEY="",
     JMA_SOURCE_URL="http://jma.test",
     OVERPASS_SOURCE_URL="",
+    S3_BUCKET_NAME="",
+    MEDIA_URL="",
+    EMAIL_URL="dummymail://",
 )
 
 from config.settings import *  # noqa: F403
