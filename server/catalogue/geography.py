@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from observations.stations import measure_distance_km
+from common.geography import measure_distance_km
 
 
 class Position(NamedTuple):

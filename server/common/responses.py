@@ -24,6 +24,11 @@ def compute_etag(content: bytes) -> str:
     return f'W/"{hashlib.blake2b(content, digest_size=12).hexdigest()}"'
 
 
+def create_query_cache_key(request: Request) -> str:
+    """Identify the path and query. The query is hashed, because it has not been validated yet."""
+    return request.path + compute_etag(request.META.get("QUERY_STRING", "").encode())
+
+
 def render_json(data: Any) -> RenderedJson:
     body = JSONRenderer().render(data)
     return RenderedJson(gzip.compress(body, mtime=0), compute_etag(body))

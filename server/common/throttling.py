@@ -30,8 +30,8 @@ class ClientAddressThrottle(BaseThrottle):
         # reports its requests in batches, none larger than 1 % of the limit.
         batch_size = max(1, min(MAX_BATCH_SIZE, limit // 100))
         process_cache = caches["throttle"]
-        is_batch_complete = _increment(process_cache, key, 1) % batch_size == 0
-        if is_batch_complete and _increment(caches["default"], key, batch_size) > limit:
+        is_batch_complete = _increment_count(process_cache, key, 1) % batch_size == 0
+        if is_batch_complete and _increment_count(caches["default"], key, batch_size) > limit:
             process_cache.set(f"{key}:refused", True, WINDOW_SECONDS)
         return f"{key}:refused" not in process_cache
 
@@ -39,7 +39,7 @@ class ClientAddressThrottle(BaseThrottle):
         return WINDOW_SECONDS - time.time() % WINDOW_SECONDS
 
 
-def _increment(cache: BaseCache, key: str, delta: int) -> int:
+def _increment_count(cache: BaseCache, key: str, delta: int) -> int:
     try:
         return cache.incr(key, delta)
     except ValueError:

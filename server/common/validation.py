@@ -28,3 +28,8 @@ class BoundedFloatField(serializers.FloatField):
                 f"must be between {minimum:g} and {maximum:g}, got {value:g}."
             )
         return value
+
+
+class PointQuerySerializer(serializers.Serializer[Any]):
+    lat = BoundedFloatField(-90, 90)
+    lon = BoundedFloatField(-180, 180)

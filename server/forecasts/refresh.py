@@ -15,7 +15,7 @@ from forecasts.mapping import build_extended_steps, build_short_steps
 from forecasts.models import ForecastModel, ForecastSet
 from forecasts.serializers import ForecastSetSerializer
 from forecasts.targets import Target
-from operations.services import record_failure, record_success
+from operations.services import record_source_errors, record_success
 from sources.errors import SourceError, SourceFormatError
 from sources.open_meteo import HourlySeries, WeatherModel, fetch_hourly_series, fetch_run_time
 
@@ -30,12 +30,11 @@ RunTimes = dict[WeatherModel, datetime | None]
 
 def refresh_forecasts(targets: Sequence[Target]) -> None:
     """Refresh `targets`, whose locks the caller holds. A SourceError keeps the stored sets."""
-    with apply_backoff(SOURCE_NAME, failure_backoff_seconds=FAILURE_BACKOFF_SECONDS):
-        try:
-            forecast_sets = _fetch_forecast_sets(targets)
-        except SourceError as error:
-            record_failure(SOURCE_NAME, error)
-            raise
+    with (
+        apply_backoff(SOURCE_NAME, failure_backoff_seconds=FAILURE_BACKOFF_SECONDS),
+        record_source_errors(SOURCE_NAME),
+    ):
+        forecast_sets = _fetch_forecast_sets(targets)
     ForecastSet.objects.bulk_create(
         forecast_sets,
         update_conflicts=True,

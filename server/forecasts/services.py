@@ -1,21 +1,24 @@
+from contextlib import suppress
 from datetime import timedelta
 
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
-from common.concurrency import ConcurrencyLimit
-from common.locks import try_advisory_lock
+from common.concurrency import ConcurrencyLimit, RefreshLock
 from forecasts.models import ForecastSet
 from forecasts.refresh import refresh_forecasts
 from forecasts.targets import Target, find_targets
-from sources.errors import SourceBusyError, SourceError
+from sources.errors import SourceError
 
-LOCK_WAIT_SECONDS = 10
+# A younger set is served at once while another request refreshes it. The app keeps a response
+# for 30 minutes and marks a set as outdated after 90.
+RECENT_SET_AGE = timedelta(hours=1)
 DEMAND_RESOLUTION = timedelta(minutes=10)
 # After this long, a short forecast has no step left to show.
 RETENTION_PERIOD = timedelta(days=4)
 
-_source_limit = ConcurrencyLimit(slot_count=4)
+_source_limit = ConcurrencyLimit(slot_count=4, queue_length=4)
+_refresh_lock = RefreshLock()
 
 
 def get_forecast_set(target_type: str, target_id: str, model: str) -> ForecastSet:
@@ -26,12 +29,12 @@ def get_forecast_set(target_type: str, target_id: str, model: str) -> ForecastSe
     target = targets[0]
 
     forecast_set = _find_stored_set(target, model)
-    if forecast_set is None or _has_expired(forecast_set):
-        try:
-            forecast_set = _refresh_once(target, model)
-        except SourceError:
-            if forecast_set is None:
-                raise
+    if forecast_set is None:
+        forecast_set = _refresh_once(target, model, should_wait=True)
+    elif _has_expired(forecast_set):
+        is_recent = timezone.now() - forecast_set.fetched_at < RECENT_SET_AGE
+        with suppress(SourceError):
+            forecast_set = _refresh_once(target, model, should_wait=not is_recent)
     _record_demand(forecast_set)
     return forecast_set
 
@@ -42,18 +45,16 @@ def delete_expired_sets() -> int:
     return deleted_count
 
 
-def _refresh_once(target: Target, model: str) -> ForecastSet:
+def _refresh_once(target: Target, model: str, *, should_wait: bool) -> ForecastSet:
     """Refresh `target`, unless another request does so while this one waits for the lock."""
-    with (
-        _source_limit.reserve_slot(),
-        try_advisory_lock(target.lock_name, wait_seconds=LOCK_WAIT_SECONDS) as is_acquired,
-    ):
+    with _refresh_lock.acquire(target.lock_name, should_wait=should_wait):
         forecast_set = _find_stored_set(target, model)
-        if is_acquired and (forecast_set is None or _has_expired(forecast_set)):
-            refresh_forecasts([target])
+        if forecast_set is None or _has_expired(forecast_set):
+            with _source_limit.reserve_slot(should_wait=should_wait):
+                refresh_forecasts([target])
             forecast_set = _find_stored_set(target, model)
     if forecast_set is None:
-        raise SourceBusyError(f"The refresh of {target.type} {target.id} has not finished")
+        raise SourceError(f"No forecast set of {target.type} {target.id} is stored")
     return forecast_set
 
 

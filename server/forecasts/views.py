@@ -7,7 +7,7 @@ from rest_framework.views import APIView
 
 from common.cache import local_cache
 from common.errors import describe_errors
-from common.responses import RenderedJson, compute_etag, create_json_response
+from common.responses import RenderedJson, create_json_response, create_query_cache_key
 from common.validation import validate_query
 from forecasts.serializers import ForecastQuerySerializer, ForecastSetSerializer
 from forecasts.services import get_forecast_set
@@ -24,8 +24,7 @@ class ForecastView(APIView):
     )
     def get(self, request: Request) -> HttpResponse:
         """The 84-hour or 14-day forecast. While the source fails, the last stored set."""
-        # Hashed, because the query has not been validated yet.
-        cache_key = f"forecast:{compute_etag(request.META.get('QUERY_STRING', '').encode())}"
+        cache_key = create_query_cache_key(request)
         rendered, expiry_timestamp = local_cache.get(cache_key) or _load_forecast(
             request, cache_key
         )

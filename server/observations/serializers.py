@@ -2,13 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from common.validation import BoundedFloatField
+from common.validation import BoundedFloatField, PointQuerySerializer
 from sources.jma.amedas import StationReading
-
-
-class PointQuerySerializer(serializers.Serializer[Any]):
-    lat = BoundedFloatField(-90, 90)
-    lon = BoundedFloatField(-180, 180)
 
 
 class ObservationQuerySerializer(PointQuerySerializer):

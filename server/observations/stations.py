@@ -5,9 +5,8 @@ from bisect import bisect_left, bisect_right
 from collections.abc import Iterable
 from operator import attrgetter, itemgetter
 
+from common.geography import EARTH_RADIUS_KM, measure_distance_km
 from sources.jma.amedas import StationReading
-
-EARTH_RADIUS_KM = 6371.0088
 
 
 class StationIndex:
@@ -29,14 +28,3 @@ class StationIndex:
             if (distance_km := measure_distance_km(lat, lon, reading.lat, reading.lon)) <= radius_km
         ]
         return sorted(matches, key=itemgetter(0))
-
-
-def measure_distance_km(lat: float, lon: float, other_lat: float, other_lon: float) -> float:
-    """Great-circle distance by the haversine formula."""
-    haversine = (
-        math.sin(math.radians(other_lat - lat) / 2) ** 2
-        + math.cos(math.radians(lat))
-        * math.cos(math.radians(other_lat))
-        * math.sin(math.radians(other_lon - lon) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))

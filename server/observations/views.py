@@ -5,7 +5,7 @@ from rest_framework.views import APIView
 
 from common.cache import local_cache
 from common.errors import describe_errors
-from common.responses import RenderedJson, compute_etag, create_json_response, render_json
+from common.responses import RenderedJson, create_json_response, create_query_cache_key, render_json
 from common.validation import validate_query
 from observations.serializers import (
     ObservationQuerySerializer,
@@ -27,7 +27,7 @@ class ObservationListView(APIView):
     )
     def get(self, request: Request) -> HttpResponse:
         # Only valid queries are cached, so a hit needs no validation.
-        key = f"observations:{compute_etag(request.META.get('QUERY_STRING', '').encode())}"
+        key = create_query_cache_key(request)
         digest, rendered = local_cache.get(key, (None, None))
         if rendered is None or digest != observation_store.read().digest:
             digest, rendered = _render_observations(request)

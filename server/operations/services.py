@@ -1,6 +1,8 @@
 """Records the results of sources and jobs. A recording error is logged, never raised."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 
 from django.db import transaction
@@ -9,6 +11,7 @@ from django.utils import timezone
 from operations.alerts import send_pending_alert
 from operations.models import ComponentStatus
 from operations.redaction import describe_error
+from sources.errors import SourceError
 
 # A healthy source is written at most this often, however many requests it serves.
 SUCCESS_WRITE_INTERVAL = timedelta(minutes=1)
@@ -29,6 +32,16 @@ def record_failure(name: str, error: BaseException) -> None:
         send_pending_alert(_store_failure(name, error))
     except Exception:
         logger.exception("Could not record a failure of %s", name)
+
+
+@contextmanager
+def record_source_errors(name: str) -> Iterator[None]:
+    """Record a SourceError of the block as a failure of `name`, and let it propagate."""
+    try:
+        yield
+    except SourceError as error:
+        record_failure(name, error)
+        raise
 
 
 @transaction.atomic

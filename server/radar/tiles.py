@@ -6,9 +6,9 @@ from http import HTTPStatus
 from django.utils import timezone
 
 from common.backoff import apply_backoff
+from common.concurrency import ConcurrencyLimit
 from common.locks import try_advisory_lock
 from operations.services import record_failure, record_success
-from radar.download_queue import DownloadQueue
 from radar.geometry import TileCoordinate, is_tile_covered
 from radar.images import EMPTY_TILE_PNG, encode_translucent_tile, enlarge_tile
 from radar.tile_storage import TILE_LIFETIME, StoredTile, find_tile, format_tile_path, store_tile
@@ -21,7 +21,7 @@ SOURCE_NAME = "radar-tiles"
 # A 404 can also come from a tile that is not published yet.
 MISSING_TILE_LIFETIME = timedelta(minutes=1)
 
-download_queue = DownloadQueue(slot_count=6)
+_source_limit = ConcurrencyLimit(slot_count=6)
 
 
 def get_listed_tile(layer_id: str, coordinate: TileCoordinate) -> StoredTile | None:
@@ -41,7 +41,7 @@ def create_tile(layer: TileLayer, coordinate: TileCoordinate) -> StoredTile:
     source_coordinate = coordinate.get_ancestor(max(lower_zooms))
     source_tile = find_tile(format_tile_path(layer.id, source_coordinate))
     if source_tile is None:
-        with download_queue.reserve_slot():
+        with _source_limit.reserve_slot():
             source_tile = _download_tile_once(layer, source_coordinate)
     if source_coordinate == coordinate:
         return source_tile

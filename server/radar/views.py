@@ -8,8 +8,7 @@ from rest_framework.views import APIView
 from common.cache import local_cache
 from common.errors import describe_errors
 from common.responses import create_binary_response, create_json_response, render_json
-from common.validation import validate_query
-from observations.serializers import PointQuerySerializer
+from common.validation import PointQuerySerializer, validate_query
 from radar.geometry import MAX_ZOOM, TileCoordinate
 from radar.intensity import read_intensity_series
 from radar.serializers import RadarFrameSerializer, RadarIntensitySerializer

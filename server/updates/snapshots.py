@@ -11,9 +11,9 @@ from django.utils import timezone
 
 from common.backoff import apply_backoff
 from common.cache import local_cache
-from common.concurrency import ConcurrencyLimit
+from common.concurrency import RefreshLock
 from common.locks import try_advisory_lock
-from operations.services import record_failure, record_success
+from operations.services import record_failure, record_source_errors, record_success
 from sources.errors import SourceError
 from updates.models import Snapshot
 from updates.services import Topic, announce_update
@@ -21,7 +21,6 @@ from updates.services import Topic, announce_update
 # Longer than the one-minute beat schedule, so that with Celery no request waits for a download.
 ON_DEMAND_REFRESH_INTERVAL = timedelta(seconds=90)
 FAILURE_BACKOFF_SECONDS = 10
-FIRST_DOWNLOAD_WAIT_SECONDS = 3
 MEMORY_MAX_AGE_SECONDS = 1
 HTTP_MAX_AGE_SECONDS = 1
 
@@ -61,7 +60,7 @@ class SnapshotStore(Generic[Value]):
         self._download = download
         self._parse = parse
         self._key = f"snapshot:{topic}"
-        self._refresh_limit = ConcurrencyLimit(1)
+        self._refresh_lock = RefreshLock()
         self._parsed: ParsedSnapshot[Value] | None = None
 
     def read(self) -> ParsedSnapshot[Value]:
@@ -76,7 +75,7 @@ class SnapshotStore(Generic[Value]):
         snapshot = self._find_unexpired()
         if snapshot is None or _is_refresh_due(snapshot):
             try:
-                self._refresh_on_demand(0 if snapshot else FIRST_DOWNLOAD_WAIT_SECONDS)
+                self._refresh_on_demand(should_wait=snapshot is None)
             except SourceError:
                 if snapshot is None:
                     raise
@@ -97,23 +96,19 @@ class SnapshotStore(Generic[Value]):
             if is_acquired:
                 self._download_and_store()
 
-    def _refresh_on_demand(self, wait_seconds: float) -> None:
-        with (
-            self._refresh_limit.reserve_slot(wait_seconds),
-            try_advisory_lock(self._key, wait_seconds=wait_seconds) as is_acquired,
-        ):
+    def _refresh_on_demand(self, *, should_wait: bool) -> None:
+        with self._refresh_lock.acquire(self._key, should_wait=should_wait):
             snapshot = self._find_unexpired()
-            if is_acquired and (snapshot is None or _is_refresh_due(snapshot)):
+            if snapshot is None or _is_refresh_due(snapshot):
                 self._download_and_store()
 
     def _download_and_store(self) -> None:
-        with apply_backoff(self._source_name, failure_backoff_seconds=FAILURE_BACKOFF_SECONDS):
+        with (
+            apply_backoff(self._source_name, failure_backoff_seconds=FAILURE_BACKOFF_SECONDS),
+            record_source_errors(self._source_name),
+        ):
             previous = Snapshot.objects.filter(pk=self._topic).first()
-            try:
-                download = self._download(previous.content if previous else None)
-            except SourceError as error:
-                record_failure(self._source_name, error)
-                raise
+            download = self._download(previous.content if previous else None)
 
         digest = hashlib.sha256(json.dumps(download.content, sort_keys=True).encode()).hexdigest()
         has_changed = previous is None or previous.digest != digest

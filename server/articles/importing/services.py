@@ -7,7 +7,7 @@ from articles.models import Feed
 from common.backoff import apply_backoff
 from common.locks import try_advisory_lock
 from operations.models import FEED_NAME_PREFIX, ComponentStatus
-from operations.services import record_failure, record_success
+from operations.services import record_source_errors, record_success
 from sources.errors import SourceBackoffError, SourceError
 from sources.feeds import FeedEntry, fetch_feed
 
@@ -20,7 +20,7 @@ def import_feed(feed: Feed) -> None:
         if not is_acquired:
             return
         try:
-            with apply_backoff(source_name):
+            with apply_backoff(source_name), record_source_errors(source_name):
                 entries = fetch_feed(feed.url)
         except SourceBackoffError:
             return
@@ -28,7 +28,6 @@ def import_feed(feed: Feed) -> None:
             feed_row.update(
                 last_checked_at=timezone.now(), last_result=describe_source_error(error)
             )
-            record_failure(source_name, error)
             return
         report = _import_entries(feed, entries)
         now = timezone.now()

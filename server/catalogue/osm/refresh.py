@@ -8,8 +8,7 @@ from catalogue.models import MAX_PAR, MIN_PAR, Course, Hole, Prefecture
 from catalogue.osm.courses import build_draft, find_course, is_new_course
 from catalogue.osm.holes import convert_point, find_missing_holes
 from catalogue.publication import track_published_changes
-from operations.services import record_failure, record_success
-from sources.errors import SourceError
+from operations.services import record_source_errors, record_success
 from sources.overpass import fetch_golf_features
 from sources.overpass_reply import GolfFeatures, OsmCourse, OsmHole
 
@@ -20,11 +19,8 @@ logger = logging.getLogger(__name__)
 
 def refresh_prefecture(prefecture: Prefecture) -> None:
     """Raise SourceError, with nothing changed, when the reply is missing or partial."""
-    try:
+    with record_source_errors(SOURCE_NAME):
         features = fetch_golf_features(prefecture.code)
-    except SourceError as error:
-        record_failure(SOURCE_NAME, error)
-        raise
     record_success(SOURCE_NAME)
     with track_published_changes():
         _apply_features(features, prefecture)

@@ -25,13 +25,7 @@ def request_concurrently(request_count):
         return list(executor.map(get_forecast, range(request_count)))
 
 
-@pytest.fixture
-def _unlimited_slots(monkeypatch):
-    """Leaves the PostgreSQL lock as the only coordination between the threads."""
-    monkeypatch.setattr(services, "_source_limit", ConcurrencyLimit(slot_count=100))
-
-
-@pytest.mark.usefixtures("course", "_unlimited_slots")
+@pytest.mark.usefixtures("course")
 def test_concurrent_first_requests_cause_one_refresh(source):
     source.delay_seconds = 0.1
 
@@ -41,8 +35,7 @@ def test_concurrent_first_requests_cause_one_refresh(source):
     assert source.refresh_count == 1
 
 
-@pytest.mark.usefixtures("_unlimited_slots")
-def test_concurrent_requests_for_an_expired_set_all_get_the_new_one(get_forecast, source, clock):
+def test_concurrent_requests_for_an_hour_old_set_all_get_the_new_one(get_forecast, source, clock):
     get_forecast()
     clock.shift(timedelta(hours=1))
     source.delay_seconds = 0.1
@@ -57,7 +50,7 @@ def test_stored_set_is_served_while_a_slow_source_holds_every_slot(
     get_forecast, source, clock, monkeypatch
 ):
     stored_set = get_forecast().json()
-    clock.shift(timedelta(hours=1))
+    clock.shift(timedelta(minutes=31))
     limit = ConcurrencyLimit(slot_count=1)
     monkeypatch.setattr(services, "_source_limit", limit)
 
