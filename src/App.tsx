@@ -23,7 +23,7 @@ interface AppProps {
 
 export function App({ services, queryClient }: AppProps): ReactElement {
   const [restartCount, setRestartCount] = useState(0);
-  const status = useStartup(restartCount);
+  const status = useStartup(services.catalogueFile, restartCount);
   const language = useLanguage();
   useDeviceEvents();
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);

@@ -1,7 +1,8 @@
 import { createMemoryCatalogueFile } from '@dev/services/memoryCatalogueFile';
 import { createStubAdapter } from '@dev/stub-server/axiosAdapter';
 import { createStubState } from '@dev/stub-server/state';
-import { setNetworkConnected } from '@dev/testing/device';
+import { setAppState, setNetworkConnected } from '@dev/testing/device';
+import { pressControl } from '@dev/testing/pressControl';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -42,6 +43,11 @@ async function startApp({
     return { ...response, data: bodiesByPath[config.url] ?? response.data };
   });
   return renderApp({ path, stub, services: { api, catalogueFile } });
+}
+
+async function deleteLocalData() {
+  await pressControl('Delete my local data');
+  await pressControl('Delete everything');
 }
 
 function getCurrentVersion() {
@@ -118,16 +124,38 @@ describe('downloading', () => {
     await advanceTime(5000);
     expect(stub.requestCounts['/catalogue']).toBe(1);
 
-    await fireEvent.press(screen.getByRole('button', { name: /Delete my local data/ }));
-    await fireEvent.press(screen.getByRole('button', { name: 'Delete everything' }));
+    await deleteLocalData();
     await advanceTime(60_000);
 
     expect(await catalogueFile.read()).toBeNull();
     expect(getCurrentVersion()).toBe(bundledCatalogue.version);
   });
+
+  it('checks again on foregrounding after local data is deleted', async () => {
+    await startApp({ servedCatalogue: newerCatalogue, path: 'settings' });
+    await deleteLocalData();
+    expect(getCurrentVersion()).toBe(bundledCatalogue.version);
+
+    await setAppState('background');
+    await setAppState('active');
+    await advanceTime(0);
+
+    expect(getCurrentVersion()).toBe(newerCatalogue.version);
+  });
 });
 
 describe('at start', () => {
+  it('does not report a linked course as missing while the file is being read', async () => {
+    catalogueFile.read = () =>
+      new Promise((resolve) => setTimeout(resolve, 100, JSON.stringify(newerCatalogue)));
+
+    await startApp({ faults: OFFLINE_FAULTS, path: `course/${newCourse.id}` });
+    expect(screen.queryByText('We couldn’t find that')).not.toBeOnTheScreen();
+    await advanceTime(100);
+
+    expect(await screen.findByRole('heading', { name: 'Zenith Links' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['older', JSON.stringify(olderCatalogue)],
     ['truncated', JSON.stringify(newerCatalogue).slice(0, 1000)],

@@ -8,6 +8,8 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { loadStoredCatalogue } from '@/services/catalogueRefresh';
+import type { CatalogueFile } from '@/services/types';
 import { loadPersistedStores } from '@/stores/persistedStores';
 
 type StartupStatus = 'loading' | 'ready' | 'failed';
@@ -21,16 +23,21 @@ const FONTS = {
   ...MaterialCommunityIcons.font,
 };
 
-/** Loads the fonts and the user's data behind the splash screen, again for each `attempt`. */
-export function useStartup(attempt: number): StartupStatus {
+/**
+ * Loads the user's data, the fonts and the downloaded catalogue behind the splash screen, again for
+ * each `attempt`. A screen rendered before the catalogue would report its new courses as missing.
+ */
+export function useStartup(catalogueFile: CatalogueFile, attempt: number): StartupStatus {
   const [status, setStatus] = useState<StartupStatus>('loading');
 
   useEffect(() => {
     // The system font is an acceptable fallback; unread user data is not.
-    void Promise.allSettled([loadPersistedStores(), loadFonts(FONTS)]).then(([stores]) =>
-      setStatus(stores.status === 'fulfilled' ? 'ready' : 'failed'),
-    );
-  }, [attempt]);
+    void Promise.allSettled([
+      loadPersistedStores(),
+      loadFonts(FONTS),
+      loadStoredCatalogue(catalogueFile),
+    ]).then(([stores]) => setStatus(stores.status === 'fulfilled' ? 'ready' : 'failed'));
+  }, [catalogueFile, attempt]);
 
   useEffect(() => {
     if (status !== 'loading') hideSplashScreen();

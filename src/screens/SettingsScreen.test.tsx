@@ -2,7 +2,7 @@ import { pressControl } from '@dev/testing/pressControl';
 import { advanceTime, renderApp, restartApp } from '@dev/testing/renderApp';
 import { createMemoryCatalogueFile } from '@dev/services/memoryCatalogueFile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addBookmark } from '@/stores/bookmarks';
 
@@ -92,6 +92,27 @@ describe('Delete my local data', () => {
     await advanceTime(5000);
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('clears the search', async () => {
+    await renderApp({ path: 'search' });
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'kasumigaseki');
+    await pressControl('Settings', 'tab');
+
+    await deleteLocalData();
+    await pressControl('Search', 'tab');
+
+    expect(screen.getByText('Browse by area')).toBeVisible();
+  });
+
+  it('stays on Settings after an earlier navigation to another tab', async () => {
+    await renderApp();
+    await pressControl('Add a course');
+    await pressControl('Settings', 'tab');
+
+    await deleteLocalData();
+
+    expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
   });
 
   it('deletes nothing when it is cancelled', async () => {

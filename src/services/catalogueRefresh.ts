@@ -15,20 +15,13 @@ function isNewerThanCurrent({ version }: Pick<Catalogue, 'version'>): boolean {
   return Date.parse(version) > Date.parse(useCatalogueStore.getState().catalogue.version);
 }
 
-/** Returns whether `catalogue` replaced the current one. Deleting local data aborts `signal`. */
-function applyCatalogue(catalogue: Catalogue, signal: AbortSignal): boolean {
-  if (signal.aborted || !isNewerThanCurrent(catalogue)) return false;
-  useCatalogueStore.setState({ catalogue });
-  return true;
-}
-
 /** Switches to the downloaded catalogue, unless it is absent, corrupt or older than the bundled. */
-export async function loadStoredCatalogue(file: CatalogueFile, signal: AbortSignal): Promise<void> {
+export async function loadStoredCatalogue(file: CatalogueFile): Promise<void> {
   const text = await file.read().catch(() => null);
   const envelope = parseStoredJson(text, catalogueEnvelopeSchema);
   if (!envelope || !isNewerThanCurrent(envelope)) return;
   const catalogue = await parseCatalogueRows(envelope).catch(() => null);
-  if (catalogue) applyCatalogue(catalogue, signal);
+  if (catalogue) useCatalogueStore.setState({ catalogue });
 }
 
 /** Switches to the server's catalogue and stores it, if it is newer. Rejects on any failure. */
@@ -39,5 +32,8 @@ export async function downloadNewerCatalogue(
 ): Promise<void> {
   if (!isNewerThanCurrent(await api.getJson(catalogueVersionRequest, signal))) return;
   const catalogue = await parseCatalogueRows(await api.getJson(catalogueRequest, signal));
-  if (applyCatalogue(catalogue, signal)) await file.write(JSON.stringify(catalogue));
+  // Deleting local data aborts `signal`.
+  if (signal.aborted || !isNewerThanCurrent(catalogue)) return;
+  useCatalogueStore.setState({ catalogue });
+  await file.write(JSON.stringify(catalogue));
 }
