@@ -37,6 +37,14 @@ it.each([
   await expect(api.getJson(forecastRequest)).rejects.toMatchObject({ kind: expectedKind });
 });
 
+it("asks the phone's HTTP cache not to store a response", async () => {
+  const adapter = jest.fn(createStubAdapter(createStubState()));
+
+  await createApiClient('http://api.test', adapter).getJson(forecastRequest);
+
+  expect(adapter.mock.lastCall[0].headers['Cache-Control']).toBe('no-store');
+});
+
 it('reports a timeout like a missing connection', async () => {
   const api = createApiClient('http://api.test', () =>
     Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED)),

@@ -5,6 +5,7 @@ import {
   create,
   isAxiosError,
 } from 'axios';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { SECOND_MS } from '@/domain/time';
@@ -14,9 +15,12 @@ import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const RATE_LIMIT_BACKOFF_MS = 60 * SECOND_MS;
+// A phone's HTTP cache would record the viewed targets where deleting local data cannot reach them.
+// In a browser, the header would need a CORS preflight.
+const JSON_REQUEST_HEADERS = Platform.OS === 'web' ? {} : { 'Cache-Control': 'no-store' };
 
 /** A 429 suspends requests to one source and leaves the others alone. */
-export type ApiSource = 'forecast' | 'observations' | 'radar' | 'articles' | 'ads' | 'catalogue';
+type ApiSource = 'forecast' | 'observations' | 'radar' | 'articles' | 'ads' | 'catalogue';
 
 export interface ApiRequest<Body> {
   source: ApiSource;
@@ -27,7 +31,6 @@ export interface ApiRequest<Body> {
 }
 
 export interface ApiClient {
-  baseUrl: string;
   /** Resolves to the validated body, or rejects with an `ApiError`. */
   getJson<Body>(request: ApiRequest<Body>, signal?: AbortSignal): Promise<Body>;
   /** Resolves once the image at the absolute `url` has loaded, or rejects with an `ApiError`. */
@@ -73,7 +76,12 @@ export function createApiClient(baseUrl: string, adapter?: AxiosAdapter): ApiCli
 
   async function getJson<Body>(request: ApiRequest<Body>, signal?: AbortSignal): Promise<Body> {
     const { source, path, params, timeoutMs = REQUEST_TIMEOUT_MS } = request;
-    const response = await getResponse(source, path, { params, signal, timeout: timeoutMs });
+    const response = await getResponse(source, path, {
+      params,
+      signal,
+      timeout: timeoutMs,
+      headers: JSON_REQUEST_HEADERS,
+    });
     const body = parseBody(request, response);
     synchronizeClock(getServerTime(response));
     return body;
@@ -91,7 +99,7 @@ export function createApiClient(baseUrl: string, adapter?: AxiosAdapter): ApiCli
     }
   }
 
-  return { baseUrl, getJson, probeImage };
+  return { getJson, probeImage };
 }
 
 function parseBody<Body>({ path, schema }: ApiRequest<Body>, response: AxiosResponse): Body {
