@@ -1,6 +1,6 @@
 import type { Coordinate } from './geo';
 import { getGreen, getTee, type HoleLine } from './holeWind';
-import { type LabelCandidate, type LabelConstraints, layOutLabels } from './labelLayout';
+import { generateLabelLayout, type LabelCandidate, type LabelConstraints } from './labelLayout';
 import {
   createCenteredRect,
   interpolatePoint,
@@ -11,7 +11,7 @@ import {
 } from './mercator';
 
 /** `full` and `short` have an arrow, the number and the wind's name; `number` has the number alone. */
-export type HoleLabelVariant = 'full' | 'short' | 'number';
+type HoleLabelVariant = 'full' | 'short' | 'number';
 
 export interface HoleLabelPlacement extends LabelCandidate {
   variant: HoleLabelVariant;
@@ -66,22 +66,39 @@ export function layOutHoleLabels(
   zoom: number,
   constraints?: LabelConstraints,
 ): (HoleLabelPlacement | undefined)[] {
-  const labels = holes.map((hole) =>
-    listLinePoints(hole, zoom).flatMap((point) => [
+  return [...generateHoleLabelLayout(holes, zoom, constraints)].at(-1) ?? [];
+}
+
+/** The incremental form of `layOutHoleLabels`; see `generateLabelLayout`. */
+export function* generateHoleLabelLayout(
+  holes: HoleLine[],
+  zoom: number,
+  constraints?: LabelConstraints,
+): Generator<(HoleLabelPlacement | undefined)[] | null> {
+  for (const layout of generateLabelLayout(generateCandidates(holes, zoom), constraints)) {
+    yield layout && layout.map((candidate) => candidate && createPlacement(candidate, zoom));
+  }
+}
+
+function* generateCandidates(holes: HoleLine[], zoom: number): Generator<HoleLabelCandidate[]> {
+  for (const hole of holes) {
+    yield listLinePoints(hole, zoom).flatMap((point) => [
       ...listArrowCandidates(point, 'full'),
       ...listArrowCandidates(point, 'short'),
       createNumberCandidate(point),
-    ]),
-  );
-  return layOutLabels(labels, constraints).map((candidate) => {
-    if (!candidate) return undefined;
-    const { arrowPoint, labelPoint, ...placement } = candidate;
-    return {
-      ...placement,
-      arrowCoordinate: unprojectPoint(arrowPoint, zoom),
-      labelCoordinate: unprojectPoint(labelPoint, zoom),
-    };
-  });
+    ]);
+  }
+}
+
+function createPlacement(
+  { arrowPoint, labelPoint, ...placement }: HoleLabelCandidate,
+  zoom: number,
+): HoleLabelPlacement {
+  return {
+    ...placement,
+    arrowCoordinate: unprojectPoint(arrowPoint, zoom),
+    labelCoordinate: unprojectPoint(labelPoint, zoom),
+  };
 }
 
 interface LinePoint extends Point {

@@ -24,7 +24,7 @@ interface LabelState<Candidate> {
   choice: Candidate | undefined;
 }
 
-/** The cost per square point of overlap in each pass, low at first so that labels can push. */
+/** The cost per square point of overlap in each pass, low at first so that a label can displace another. */
 const OVERLAP_WEIGHTS = [0.1, 0.1, 0.1, 0.1, 0.2, 0.2, 0.2, 0.2, 0.4, 0.4, 0.4, 0.4, 1, 1];
 const OVERLAP_PENALTY = 40;
 
@@ -34,9 +34,24 @@ const OVERLAP_PENALTY = 40;
  */
 export function layOutLabels<Candidate extends LabelCandidate>(
   labels: Candidate[][],
-  constraints: LabelConstraints = {},
+  constraints?: LabelConstraints,
 ): (Candidate | undefined)[] {
-  const states = labels.map((candidates) => createLabelState(candidates, constraints));
+  return [...generateLabelLayout(labels, constraints)].at(-1) ?? [];
+}
+
+/**
+ * The incremental form of `layOutLabels`, which a caller can spread over several frames. It yields
+ * null after each unit of work, and the layout last.
+ */
+export function* generateLabelLayout<Candidate extends LabelCandidate>(
+  labels: Iterable<Candidate[]>,
+  constraints: LabelConstraints = {},
+): Generator<(Candidate | undefined)[] | null> {
+  const states: LabelState<Candidate>[] = [];
+  for (const candidates of labels) {
+    states.push(createLabelState(candidates, constraints));
+    yield null;
+  }
   const laterFirst = [...states].reverse();
 
   for (const overlapWeight of [...OVERLAP_WEIGHTS, Infinity]) {
@@ -46,14 +61,16 @@ export function layOutLabels<Candidate extends LabelCandidate>(
       if (!choice || sumOverlap(choice.rects, occupiedRects) === 0) continue;
       penalties.set(choice, (penalties.get(choice) ?? 0) + OVERLAP_PENALTY);
       state.choice = findCheapestCandidate(state, occupiedRects, overlapWeight);
+      yield null;
     }
   }
   // Nothing overlaps now, and each label may take room that the others have left.
   for (const state of states) {
     state.penalties.clear();
     state.choice = findCheapestCandidate(state, listOccupiedRects(state, states), Infinity);
+    yield null;
   }
-  return states.map(({ choice }) => choice);
+  yield states.map(({ choice }) => choice);
 }
 
 function createLabelState<Candidate extends LabelCandidate>(

@@ -24,3 +24,16 @@ it('resolves to every item in order', async () => {
 
   expect(await items).toEqual([1, 2, 3, 4, 5]);
 });
+
+it('starts no further slice once it is aborted', async () => {
+  const controller = new AbortController();
+  const items = collectInSlices(
+    generateSlowItems(() => {}),
+    controller.signal,
+  );
+
+  controller.abort();
+  await jest.runAllTimersAsync();
+
+  expect(await items).toEqual([1, 2]);
+});

@@ -22,7 +22,7 @@ it('renders only the parts that show the wind when the slider moves', async () =
     WindMapControls: jest.spyOn(windMapControls, 'WindMapControls'),
     HoleStepper: jest.spyOn(holeStepper, 'HoleStepper'),
     createHoleShapes: jest.spyOn(holeShapes, 'createHoleShapes'),
-    layOutHoleLabels: jest.spyOn(holeLabelLayout, 'layOutHoleLabels'),
+    generateHoleLabelLayout: jest.spyOn(holeLabelLayout, 'generateHoleLabelLayout'),
     WindSummary: jest.spyOn(windSummary, 'WindSummary'),
     WindTimeline: jest.spyOn(windTimeline, 'WindTimeline'),
   };
@@ -45,7 +45,7 @@ it('renders only the parts that show the wind when the slider moves', async () =
     WindMapControls: 0,
     HoleStepper: 0,
     createHoleShapes: 0,
-    layOutHoleLabels: 0,
+    generateHoleLabelLayout: 0,
     WindSummary: 1,
     WindTimeline: 1,
   });
