@@ -1,5 +1,5 @@
 import { createStubState } from '@dev/stub-server/state';
-import { setAppState, setNetworkConnected } from '@dev/testing/device';
+import { openDeepLink, setAppState, setNetworkConnected } from '@dev/testing/device';
 import { createForecastSet } from '@dev/testing/forecastFactories';
 import { advanceTime, renderApp, restartApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -167,6 +167,29 @@ describe('a deep link', () => {
       expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
     },
   );
+
+  it('opens a course while another is open', async () => {
+    await renderApp({ path: 'course/c00468?tab=extended' });
+
+    await openDeepLink('course/c00001');
+
+    expect(screen.getByRole('heading', { name: 'Akan Country Club' })).toBeVisible();
+    expect(screen.getByRole('tab', { name: '84h' })).toBeSelected();
+  });
+
+  it('changes the date of an open round', async () => {
+    await renderApp({ path: 'course/c00468/round' });
+
+    await openDeepLink(`course/c00468/round?dayStart=${Date.parse('2027-01-20T00:00:00+09:00')}`);
+
+    expect(screen.getByRole('button', { name: 'Date: Wed 1/20' })).toBeVisible();
+  });
+
+  it('ignores a round date that is out of range', async () => {
+    await renderApp({ path: 'course/c00468/round?dayStart=1e30' });
+
+    expect(screen.getByRole('button', { name: 'Date: Sun 1/17' })).toBeVisible();
+  });
 
   it('goes back to Home', async () => {
     await renderApp({ path });

@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+import { AppState, type AppStateStatus, Dimensions, Linking } from 'react-native';
 
 type HostElement = Parameters<typeof fireEvent>[0];
 
@@ -39,4 +39,10 @@ export async function renderAllRows(list: HostElement): Promise<void> {
   for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
+}
+
+/** Delivers the deep link `path` to the running app. */
+export async function openDeepLink(path: string): Promise<void> {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  await act(() => listener?.({ url: `kazeyomi://${path}` }));
 }

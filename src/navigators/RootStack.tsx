@@ -17,13 +17,20 @@ import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** From iOS 26, a swipe anywhere goes back, and would take a drag on a slider or a map. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="MainTabs" component={MainTabs} />
-      <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
+      <Stack.Screen name="CourseDetail" component={CourseDetailScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="MunicipalityDetail" component={MunicipalityDetailScreen} />
-      <Stack.Screen name="MunicipalityRadar" component={MunicipalityRadarScreen} />
+      <Stack.Screen
+        name="MunicipalityRadar"
+        component={MunicipalityRadarScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="RoundForecast" component={RoundForecastScreen} />
       <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />

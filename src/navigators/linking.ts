@@ -2,6 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 
 import { COURSE_TABS, type RootStackParams } from './routes';
 
+const EPOCH_MS_PATTERN = /^\d{13}$/;
+
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ['kazeyomi://'],
   // The development client opens the app with a link of its own.
@@ -27,7 +29,9 @@ export const linking: LinkingOptions<RootStackParams> = {
       MunicipalityRadar: 'municipality/:code/radar',
       RoundForecast: {
         path: 'course/:courseId/round',
-        parse: { dayStart: (text: string) => Number(text) || undefined },
+        parse: {
+          dayStart: (text: string) => (EPOCH_MS_PATTERN.test(text) ? Number(text) : undefined),
+        },
       },
       Comparison: 'comparison',
       Region: 'region/:region',

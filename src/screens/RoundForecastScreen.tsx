@@ -41,7 +41,7 @@ export function RoundForecastScreen({ route }: RootScreenProps<'RoundForecast'>)
   if (!course) return <NotFoundScreen />;
   return (
     <RoundPlanner
-      key={`${courseId}/${roundId}`}
+      key={`${courseId}/${roundId}/${dayStart}`}
       course={course}
       roundId={roundId}
       dayStart={dayStart}
