@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ComparisonGrid } from '@/components/round/comparison/ComparisonGrid';
 import { RatingGuideButton } from '@/components/round/RatingGuideButton';
@@ -36,15 +36,17 @@ export function ComparisonScreen(): ReactElement {
   return (
     <StackScreen title={t('title')} subtitle={t('subtitle')} actions={<RatingGuideButton />}>
       {bookmarkedCourses.length === 0 ? (
-        <EmptyState icon="calendar-star" title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button
-            icon="magnify"
-            label={t('emptyAction')}
-            onPress={() =>
-              navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'Search' }))
-            }
-          />
-        </EmptyState>
+        <ScrollView contentContainerClassName="grow">
+          <EmptyState icon="calendar-star" title={t('emptyTitle')} message={t('emptyMessage')}>
+            <Button
+              icon="magnify"
+              label={t('emptyAction')}
+              onPress={() =>
+                navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'Search' }))
+              }
+            />
+          </EmptyState>
+        </ScrollView>
       ) : (
         <View className="flex-1 gap-2.5">
           <ChipTabs

@@ -3,7 +3,12 @@ import { Platform, Text } from 'react-native';
 
 import { GoogleMapView } from './GoogleMapView';
 
-const mockCommands = { animateCamera: jest.fn(), getCamera: jest.fn(), redraw: jest.fn() };
+const mockCommands = {
+  animateCamera: jest.fn(),
+  setCamera: jest.fn(),
+  getCamera: jest.fn(),
+  redraw: jest.fn(),
+};
 
 // The library throws on import without its native module.
 jest.mock('react-native-maps', () => {
@@ -110,6 +115,19 @@ describe('camera', () => {
 
     expect(mockCommands.animateCamera.mock.calls).toEqual([
       [{ center: COURSE_LAT_LNG, zoom: 14, heading: 0, pitch: 0 }, { duration: 250 }],
+    ]);
+  });
+
+  it('moves without animation when the padding changes too', async () => {
+    await render(createMap());
+    await fireEvent(getMap(), 'mapReady');
+
+    await screen.rerender(
+      createMap({ camera: { center: COURSE, zoom: 14 }, padding: { ...PADDING, bottom: 240 } }),
+    );
+
+    expect(mockCommands.setCamera.mock.calls).toEqual([
+      [{ center: COURSE_LAT_LNG, zoom: 14, heading: 0, pitch: 0 }],
     ]);
   });
 

@@ -24,7 +24,7 @@ export function GoogleMapView({
   onCameraChange,
   onPress,
 }: MapViewProps): ReactElement {
-  const cameraProps = useGoogleCamera(camera, onCameraChange);
+  const cameraProps = useGoogleCamera(camera, padding, onCameraChange);
   return (
     <MapView
       {...cameraProps}

@@ -34,15 +34,18 @@ export function CollapsingLayout({
   return (
     <View className="flex-1 overflow-hidden">
       <Animated.View style={[styles.header, collapseStyle]}>
+        {/* The padding has its own view: Yoga resolves a percentage minimum against the grandparent. */}
         <View
-          className="flex-row flex-wrap items-start gap-1.5 px-4 pb-6 pt-3"
-          style={styles.touchableChildren}
+          pointerEvents="box-none"
+          className="px-4 pb-6 pt-3"
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          <View className="min-w-[56%]" style={styles.untouchable}>
-            {hero}
+          <View pointerEvents="box-none" className="flex-row flex-wrap items-start gap-1.5">
+            <View pointerEvents="none" className="min-w-[56%]">
+              {hero}
+            </View>
+            {heroAction && <View className="ml-auto">{heroAction}</View>}
           </View>
-          {heroAction && <View className="ml-auto">{heroAction}</View>}
         </View>
         <View
           className="gap-2 pb-2.5 pt-0.5"
@@ -60,6 +63,4 @@ export function CollapsingLayout({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, width: '100%', zIndex: 1, pointerEvents: 'box-none' },
-  touchableChildren: { pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
 });

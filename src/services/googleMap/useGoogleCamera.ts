@@ -4,6 +4,7 @@ import type { Camera as GoogleCamera, default as MapView, MapViewProps } from 'r
 
 import type { Camera } from '@/domain/mercator';
 
+import type { MapPadding } from '../mapView';
 import { toCoordinate, toLatLng } from './latLng';
 
 const CAMERA_ANIMATION_MS = 250;
@@ -13,19 +14,26 @@ type CameraProps = MapViewProps & { ref: RefObject<MapView | null> };
 /** Returns the props that move Google's map to `camera` and report the user's moves. */
 export function useGoogleCamera(
   camera: Camera,
+  padding: MapPadding,
   onCameraChange: (camera: Camera) => void,
 ): CameraProps {
   const mapRef = useRef<MapView>(null);
   const reportedCamera = useRef<Camera>(null);
+  const previousPadding = useRef(padding);
   const isCenteringMarker = useRef(false);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
+    const hasPaddingChanged = padding !== previousPadding.current;
+    previousPadding.current = padding;
     // The map drops commands until it is ready, and an echo would interrupt the next gesture.
     if (!isReady || camera === reportedCamera.current) return;
-    mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: CAMERA_ANIMATION_MS });
-  }, [camera, isReady]);
+    const googleCamera = toGoogleCamera(camera);
+    // Android applies the padding after the command, and that cancels a running animation.
+    if (hasPaddingChanged) mapRef.current?.setCamera(googleCamera);
+    else mapRef.current?.animateCamera(googleCamera, { duration: CAMERA_ANIMATION_MS });
+  }, [camera, padding, isReady]);
 
   /** The region event has no zoom, so the camera is read from the map. */
   async function reportCamera(): Promise<void> {

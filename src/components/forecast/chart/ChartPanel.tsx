@@ -39,7 +39,8 @@ export function ChartPanel({
           </AppText>
           {forecast && <IssueTime forecast={forecast} />}
         </View>
-        {control}
+        {/* Yoga stretches a row of growing items over the whole line unless a column wraps it. */}
+        <View>{control}</View>
       </View>
       {forecast ? (
         <ForecastChart steps={steps} stepHours={stepHours} target={target} />

@@ -29,9 +29,9 @@ export function OptionGrid({ title, options, columnCount }: OptionGridProps): Re
           {title}
         </AppText>
       )}
-      <View className="-m-0.5 flex-row flex-wrap">
+      <View className="-m-[1.5px] flex-row flex-wrap">
         {options.map(({ label, description = label, color, isSelected, onSelect }) => (
-          <View key={label} className="p-0.5" style={{ minWidth: `${99.9 / columnCount}%` }}>
+          <View key={label} className="p-[1.5px]" style={{ minWidth: `${99.9 / columnCount}%` }}>
             <Chip
               role="radio"
               aria-label={description}
