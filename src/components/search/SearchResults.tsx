@@ -2,6 +2,7 @@ import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import {
   searchCatalogue,
@@ -32,6 +33,8 @@ export const SearchResults = memo(function SearchResults({
   const { t } = useTranslation();
   const listRef = useRef<FlatList<SearchResult>>(null);
   const results = useMemo(() => searchCatalogue(index, query), [index, query]);
+  const countText = t('search.resultCount', { count: results.length });
+  useIosAnnouncement(countText);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -52,7 +55,7 @@ export const SearchResults = memo(function SearchResults({
       contentContainerClassName="px-4"
       ListHeaderComponent={
         <AppText aria-live="polite" variant="label" color={colors.muted} className="pt-1">
-          {t('search.resultCount', { count: results.length })}
+          {countText}
         </AppText>
       }
       ListFooterComponent={MissingCourseHint}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -26,7 +26,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/70">
+      <View className="flex-1 bg-black/70">
         <Pressable
           aria-hidden
           className="grow"
@@ -35,6 +35,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
         />
         <View
           aria-modal
+          onAccessibilityEscape={onClose}
           className="shrink rounded-t-card border border-b-0 border-outline bg-panel"
         >
           <View className="flex-row items-center gap-3 pb-2 pl-5 pr-4 pt-4">
@@ -43,13 +44,13 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             </AppText>
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView>
             <View className="gap-3 px-5 pt-1" style={{ paddingBottom: insets.bottom + 20 }}>
               {children}
             </View>
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

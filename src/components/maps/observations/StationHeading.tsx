@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import type { Observation } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -21,6 +22,7 @@ export function StationHeading({ station, stations, onSelect }: StationHeadingPr
   const { t } = useTranslation('translation', { keyPrefix: 'observations' });
   const { formatName } = useFormatters();
   const index = stations.indexOf(station);
+  useIosAnnouncement(formatName(station));
   return (
     <View className="flex-row items-center gap-1.5">
       <View accessible aria-live="polite" className="flex-1">

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import type { CourseHole } from '@/domain/courseHoles';
 import { classifyHoleWind, type HoleLine, type Wind } from '@/domain/holeWind';
@@ -15,13 +16,13 @@ import { formatLineTitle, formatWindComponents } from './windText';
 
 interface WindSummaryProps {
   selectedHole: CourseHole | undefined;
-  /** Takes the place of `selectedHole` while a line is being drawn. */
+  /** Replaces `selectedHole` while a line is being drawn. */
   shotPoints: ShotPoints | undefined;
   wind: Wind | undefined;
   actions: ReactNode;
 }
 
-/** The head of the panel: the wind on the selected hole or the shot line, or what to do next. */
+/** The panel's heading: the wind on the selected hole or the shot line, or what to do next. */
 export function WindSummary({
   selectedHole,
   shotPoints,
@@ -54,6 +55,7 @@ export function WindSummary({
   }
 
   const [title, detail] = describeSubject();
+  useIosAnnouncement(`${title}, ${detail}`);
   return (
     <View className={`min-h-11 gap-1.5 ${isLargeText ? '' : 'flex-row items-center'}`}>
       <View accessible aria-live="polite" className="shrink grow">

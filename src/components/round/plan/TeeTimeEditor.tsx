@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { formatClockTime, getDayStart, getJapanClock, HOUR_MS, MINUTE_MS } from '@/domain/time';
@@ -19,6 +20,7 @@ const COLUMN_COUNT = 6;
 export function TeeTimeEditor({ plan: { teeTime }, onChange }: PlanEditorProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'round.plan' });
   const clock = getJapanClock(teeTime);
+  useIosAnnouncement(formatClockTime(teeTime));
 
   function setTeeTime(hour: number, minute: number): void {
     onChange({ teeTime: getDayStart(teeTime) + hour * HOUR_MS + minute * MINUTE_MS });
