@@ -1,5 +1,5 @@
 /** `network` covers both no connection and a timeout. */
-export type ApiErrorKind = 'network' | 'rateLimited' | 'notFound' | 'refused' | 'invalidResponse';
+type ApiErrorKind = 'network' | 'rateLimited' | 'notFound' | 'refused' | 'invalidResponse';
 
 export class ApiError extends Error {
   constructor(

@@ -8,7 +8,7 @@ import {
 
 import type { ApiClient, ApiRequest } from './client';
 
-export type CachedQueryOptions<Body> = UseQueryOptions<CachedResponse<Body>, Error, Body>;
+type CachedQueryOptions<Body> = UseQueryOptions<CachedResponse<Body>, Error, Body>;
 
 /**
  * Returns the options of a query whose last response survives a restart. A response younger than

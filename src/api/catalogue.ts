@@ -4,15 +4,13 @@ import { SECOND_MS } from '@/domain/time';
 import { collectInSlices } from '@/services/collectInSlices';
 
 import type { ApiRequest } from './client';
-import { isoTimeSchema } from './fieldSchemas';
+import { isoTimeSchema, latitudeSchema, longitudeSchema } from './fieldSchemas';
 import type { Catalogue } from './types';
 
 /** The catalogue is about a megabyte gzipped once every course has its holes. */
 const DOWNLOAD_TIMEOUT_MS = 120 * SECOND_MS;
 
 const requiredTextSchema = v.pipe(v.string(), v.nonEmpty());
-const latitudeSchema = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
-const longitudeSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 const prefectureCodeSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(47));
 const nameSchemas = { name: requiredTextSchema, nameKana: v.string(), nameEn: v.string() };
 
@@ -65,7 +63,7 @@ export const catalogueEnvelopeSchema = v.object({
   prefectures: unvalidatedRowsSchema,
 });
 
-export type CatalogueEnvelope = v.InferOutput<typeof catalogueEnvelopeSchema>;
+type CatalogueEnvelope = v.InferOutput<typeof catalogueEnvelopeSchema>;
 
 export const catalogueVersionRequest: ApiRequest<Pick<Catalogue, 'version'>> = {
   source: 'catalogue',

@@ -12,7 +12,7 @@ const messageSchema = v.pipe(
   v.object({ topic: v.picklist(['observations', 'radar', 'catalogue']) }),
 );
 
-export type UpdateTopic = v.InferOutput<typeof messageSchema>['topic'];
+type UpdateTopic = v.InferOutput<typeof messageSchema>['topic'];
 
 /** Reports each announced topic, reconnecting with backoff, until the returned function is called. */
 export function subscribeToUpdates(

@@ -15,7 +15,7 @@ export interface Region extends AreaContents {
   prefectures: PrefectureContents[];
 }
 
-export interface TargetSection {
+interface TargetSection {
   /** The first kana of a row of the syllabary, a Latin initial, or CLOSED_SECTION_KEY. */
   key: string;
   data: ListedTarget[];

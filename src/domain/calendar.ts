@@ -3,7 +3,7 @@ import { isHolidayAt } from 'japanese-holidays';
 import { getJapanClock } from './time';
 
 /** `holiday` covers Sundays and public holidays, which Japanese calendars print in red. */
-export type DayKind = 'weekday' | 'saturday' | 'holiday';
+type DayKind = 'weekday' | 'saturday' | 'holiday';
 
 const SUNDAY = 0;
 const SATURDAY = 6;

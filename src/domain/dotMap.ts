@@ -1,11 +1,12 @@
 import type { AreaContents } from './browse';
+import { type Coordinate, toRadians } from './geo';
 
 export interface GridCell {
   column: number;
   row: number;
 }
 
-export interface DotMap {
+interface DotMap {
   columnCount: number;
   rowCount: number;
   /** Cells with a golf course. */
@@ -14,13 +15,8 @@ export interface DotMap {
   otherCells: GridCell[];
 }
 
-interface Position {
-  lat: number;
-  lon: number;
-}
-
 // Okinawa, Amami, the Izu Islands and Ogasawara would shrink the rest of their region to a speck.
-function isOnMainIslands({ lat, lon }: Position): boolean {
+function isOnMainIslands({ lat, lon }: Coordinate): boolean {
   return lat > 30.9 && !(lon > 139.1 && lat < 34.85);
 }
 
@@ -38,13 +34,13 @@ export function createDotMap({ courses, municipalities }: AreaContents, size: nu
   const longitudes = positions.map(({ lon }) => lon);
   const north = Math.max(...latitudes);
   const west = Math.min(...longitudes);
-  const longitudeScale = Math.cos((north * Math.PI) / 180);
+  const longitudeScale = Math.cos(toRadians(north));
   const heightDeg = north - Math.min(...latitudes);
   const widthDeg = (Math.max(...longitudes) - west) * longitudeScale;
   const cellSizeDeg = Math.max(heightDeg, widthDeg, Number.EPSILON) / (size - 1);
 
   const occupiedCells = new Set<number>();
-  const listNewCells = (cellPositions: Position[]) =>
+  const listNewCells = (cellPositions: Coordinate[]) =>
     cellPositions.flatMap(({ lat, lon }) => {
       const column = Math.round(((lon - west) * longitudeScale) / cellSizeDeg);
       const row = Math.round((north - lat) / cellSizeDeg);

@@ -4,6 +4,9 @@ import { DAY_MS, floorJapanTime, formatJapanIsoTime, HOUR_MS } from './time';
 export type StepHours = ForecastSet['stepHours'];
 export type NonEmptySteps = [ForecastStep, ...ForecastStep[]];
 
+/** In the order in which the user's controls list them. */
+export const STEP_HOURS_OPTIONS = [3, 1] as const satisfies StepHours[];
+
 /** In ascending order of severity. */
 export const WEATHER_SYMBOLS = [
   'clear',
@@ -54,7 +57,8 @@ export function findWindiestStep(steps: NonEmptySteps): ForecastStep {
 }
 
 export function findMostSevereSymbol(steps: NonEmptySteps): WeatherSymbol {
-  const isPresent = (symbol: WeatherSymbol): boolean => steps.some((s) => s.symbol === symbol);
+  const isPresent = (symbol: WeatherSymbol): boolean =>
+    steps.some((step) => step.symbol === symbol);
   return WEATHER_SYMBOLS.findLast(isPresent) ?? steps[0].symbol;
 }
 

@@ -5,7 +5,7 @@ import { PLAYING_HOURS, summarizePeriod } from './periodSummary';
 import { getSunTimes } from './sun';
 import { DAY_MS, getDayStart, getJapanClock, HOUR_MS } from './time';
 
-export type HeatBand = 'caution' | 'high' | 'veryHigh' | 'extreme';
+type HeatBand = 'caution' | 'high' | 'veryHigh' | 'extreme';
 
 export type Hazard =
   | { kind: 'thunder'; time: number }

@@ -1,7 +1,7 @@
 import type { ForecastStep, Hole } from '../api/types';
 import { calculateBearingDeg, type Coordinate, toRadians } from './geo';
 
-export type RelativeDirection = 'head' | 'tail' | 'crossFromLeft' | 'crossFromRight' | 'calm';
+type RelativeDirection = 'head' | 'tail' | 'crossFromLeft' | 'crossFromRight' | 'calm';
 
 /** The tee-to-green line of a hole, or a shot line. */
 export type HoleLine = Pick<Hole, 'teeLat' | 'teeLon' | 'greenLat' | 'greenLon'>;

@@ -6,7 +6,7 @@ export const RATING_LEVELS = ['great', 'good', 'fair', 'poor'] as const;
 
 export type RatingLevel = (typeof RATING_LEVELS)[number];
 
-export type RatingReason =
+type RatingReason =
   | 'thunder'
   | 'snow'
   | 'heavyRain'

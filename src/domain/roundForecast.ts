@@ -8,7 +8,7 @@ import { getRoundEndTime, type RoundPlan, type ScheduledHole, scheduleHoles } fr
 import { floorJapanTime, getDayStart, HOUR_MS } from './time';
 import { getWindBand } from './wind';
 
-export type WindTrend = 'light' | 'rising' | 'falling' | 'steady';
+type WindTrend = 'light' | 'rising' | 'falling' | 'steady';
 
 export interface RoundForecast {
   period: PeriodSummary;

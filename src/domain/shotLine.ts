@@ -4,7 +4,7 @@ import { getGreen, getTee, type HoleLine } from './holeWind';
 /** A line being drawn: no point yet, its start, or its start and end. */
 export type ShotPoints = [] | [Coordinate] | [Coordinate, Coordinate];
 
-export type ShotLineError = 'tooShort' | 'tooLong' | 'offCourse';
+type ShotLineError = 'tooShort' | 'tooLong' | 'offCourse';
 
 /** A shorter line has no dependable bearing. */
 export const MIN_SHOT_LENGTH_M = 10;

@@ -9,7 +9,7 @@ export const STATION_DOT_SIZE: Size = { width: 12, height: 12 };
 
 const MARKER_GAP = 4;
 
-export interface PlacedStation {
+interface PlacedStation {
   station: Observation;
   /** A dry station is a plain dot unless it is selected. */
   isDot: boolean;

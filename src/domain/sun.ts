@@ -5,7 +5,7 @@ import { HOUR_MS, JAPAN_UTC_OFFSET_MS, MINUTE_MS } from './time';
 
 export type DayPhase = 'day' | 'dusk' | 'night';
 
-export interface SunTimes {
+interface SunTimes {
   sunrise: number;
   sunset: number;
 }

@@ -5,7 +5,7 @@ export interface TargetKey {
   targetId: string;
 }
 
-/** What courses and municipalities have in common as places with a forecast. */
+/** The fields that courses and municipalities share. */
 export interface Target extends TargetKey {
   name: string;
   nameEn: string;

@@ -1,8 +1,8 @@
 export const WIND_UNITS = ['ms', 'kmh'] as const;
 export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 
-export type WindUnit = (typeof WIND_UNITS)[number];
-export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
+type WindUnit = (typeof WIND_UNITS)[number];
+type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
 export const WIND_UNIT_LABELS: Record<WindUnit, string> = { ms: 'm/s', kmh: 'km/h' };
 export const TEMPERATURE_UNIT_LABELS: Record<TemperatureUnit, string> = {

@@ -1,4 +1,4 @@
-export type WindBand = 'light' | 'moderate' | 'strong' | 'severe';
+type WindBand = 'light' | 'moderate' | 'strong' | 'severe';
 
 /** Ascending and half-open: a band starts at its `minimumMs`. */
 export const WIND_BANDS: readonly { band: WindBand; minimumMs: number }[] = [
@@ -14,7 +14,7 @@ const COMPASS_POINTS = [
   'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW',
 ] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function getWindBand(windMs: number): WindBand {
   return WIND_BANDS.findLast(({ minimumMs }) => windMs >= minimumMs)?.band ?? 'light';

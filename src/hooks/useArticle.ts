@@ -8,7 +8,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { ARTICLES_MAX_AGE_MS, getLoadedLists } from './useArticlePages';
 
-export interface ArticleResult {
+interface ArticleResult {
   article: Article | undefined;
   nextArticles: Article[];
   error: Error | null;

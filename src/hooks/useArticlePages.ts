@@ -64,7 +64,7 @@ export function useArticlePages(filter: CategoryFilter): ArticlePagesQuery {
   return query;
 }
 
-export interface LoadedList {
+interface LoadedList {
   pages: Article[][];
   updatedTime: number;
 }

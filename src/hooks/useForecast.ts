@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { createCachedQuery } from '@/api/cachedQuery';
 import { createForecastRequest } from '@/api/forecast';
@@ -19,4 +19,10 @@ export function useForecast(
   const { api } = useServices();
   const request = createForecastRequest(target, model);
   return useQuery({ ...createCachedQuery(api, request, FORECAST_MAX_AGE_MS), enabled });
+}
+
+/** Returns a function that refetches every forecast that a mounted component shows. */
+export function useRefetchForecasts(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ queryKey: ['forecast'], type: 'active' });
 }

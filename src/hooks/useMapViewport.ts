@@ -14,7 +14,7 @@ import {
 import type { MapPadding } from '@/services/mapView';
 
 /** What MapFrame has measured. */
-export interface MapMetrics extends Size {
+interface MapMetrics extends Size {
   headerHeight: number;
   panelHeight: number;
   controlsWidth: number;

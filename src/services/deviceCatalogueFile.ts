@@ -1,18 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 
+import { createOperationQueue } from '@/storage/operationQueue';
+
 import type { CatalogueFile } from './types';
 
 const CURRENT_FILE_NAME = 'catalogue.json';
 const TEMPORARY_FILE_NAME = 'catalogue.json.tmp';
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations one at a time, so that a write in progress cannot undo a removal. */
-function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+// A write in progress must not undo a removal.
+const enqueueOperation = createOperationQueue();
 
 function listExistingFiles(): File[] {
   return [CURRENT_FILE_NAME, TEMPORARY_FILE_NAME]

@@ -9,9 +9,7 @@ import { showToast } from '@/stores/toast';
 import { clearResponseCache } from './responseCache';
 import { parseStoredJson } from './storedJson';
 
-export type PersistedStore<State> = UseBoundStore<
-  Mutate<StoreApi<State>, [['zustand/persist', unknown]]>
->;
+type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 interface PersistedStoreOptions<State> {
   name: string;
@@ -54,7 +52,7 @@ export function createPersistedStore<State>({
   );
 }
 
-/** When storage is full, the cache gives way to the user's data. */
+/** When the write fails, as on a full device, clears the response cache and writes again. */
 async function saveUserData(key: string, text: string): Promise<void> {
   try {
     await AsyncStorage.setItem(key, text).catch(async () => {

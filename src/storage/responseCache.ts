@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
+import { createOperationQueue } from './operationQueue';
 import { parseStoredJson } from './storedJson';
 
 export interface CachedResponse<Body> {
@@ -20,7 +21,8 @@ const INDEX_KEY = `${KEY_PREFIX}index`;
 /** Each entry's storage key and size in bytes, oldest write first. */
 const indexSchema = v.array(v.tuple([v.string(), v.number()]));
 
-let lastOperation = Promise.resolve();
+// Each write reads and rewrites the index.
+const enqueueOperation = createOperationQueue();
 
 export async function readCachedResponse<Body>(
   key: string,
@@ -40,12 +42,6 @@ export function writeCachedResponse(key: string, response: CachedResponse<unknow
 
 export function clearResponseCache(): Promise<void> {
   return enqueueOperation(removeAllEntries);
-}
-
-/** Runs operations one at a time, because each reads and rewrites the index. */
-function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
 }
 
 async function writeEntry(storageKey: string, text: string): Promise<void> {

@@ -49,7 +49,9 @@ export function removeHistoryEntry(id: string): void {
 export function restoreHistoryEntry(restored: HistoryEntry): void {
   updateEntries((entries) => {
     if (entries.some((entry) => isSameTarget(entry, restored))) return entries;
-    return [...entries, restored].sort((a, b) => Date.parse(b.viewedAt) - Date.parse(a.viewedAt));
+    return [...entries, restored].sort(
+      (first, second) => Date.parse(second.viewedAt) - Date.parse(first.viewedAt),
+    );
   });
 }
 

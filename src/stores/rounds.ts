@@ -56,7 +56,9 @@ export function saveRound(round: SavedRound): void {
     const others = selectUpcomingRounds(rounds, getCurrentTime()).filter(
       (other) => !isReplaced(other),
     );
-    return { rounds: [...others, round].sort((a, b) => a.plan.teeTime - b.plan.teeTime) };
+    return {
+      rounds: [...others, round].sort((first, second) => first.plan.teeTime - second.plan.teeTime),
+    };
   });
 }
 

@@ -1,20 +1,18 @@
 import * as v from 'valibot';
 
+import { latitudeSchema, longitudeSchema } from '@/api/fieldSchemas';
 import { type HoleKey, isSameHole, MAX_HOLE_NUMBER, type SavedHole } from '@/domain/courseHoles';
 import { createPersistedStore } from '@/storage/createPersistedStore';
 import { createListSchema } from '@/storage/storedJson';
-
-const latSchema = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
-const lonSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 
 const savedHoleSchema = v.object({
   courseId: v.string(),
   section: v.nullable(v.string()),
   number: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_HOLE_NUMBER)),
-  teeLat: latSchema,
-  teeLon: lonSchema,
-  greenLat: latSchema,
-  greenLon: lonSchema,
+  teeLat: latitudeSchema,
+  teeLon: longitudeSchema,
+  greenLat: latitudeSchema,
+  greenLon: longitudeSchema,
 });
 
 export const useSavedHolesStore = createPersistedStore<{ holes: SavedHole[] }>({

@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LoadingRegion } from '@/components/ui/LoadingRegion';
 import { Skeleton } from '@/components/ui/Skeleton';
 
 export function ListSkeleton(): ReactElement {
   return (
-    <LoadingRegion>
+    <LoadingRegion className="shrink gap-3 overflow-hidden">
       <View className="overflow-hidden rounded-panel border border-outline bg-panel">
         <Skeleton className="aspect-video w-full" />
         <View className="p-4">
@@ -21,7 +21,7 @@ export function ListSkeleton(): ReactElement {
 
 export function NextPageSkeleton(): ReactElement {
   return (
-    <LoadingRegion>
+    <LoadingRegion className="shrink gap-3 overflow-hidden">
       <CardSkeleton />
     </LoadingRegion>
   );
@@ -29,7 +29,7 @@ export function NextPageSkeleton(): ReactElement {
 
 export function ReaderSkeleton(): ReactElement {
   return (
-    <LoadingRegion>
+    <LoadingRegion className="shrink gap-3 overflow-hidden">
       <Skeleton className="aspect-video w-full" />
       <View className="gap-10 px-5 pt-3">
         <TitleSkeleton />
@@ -40,20 +40,6 @@ export function ReaderSkeleton(): ReactElement {
         </View>
       </View>
     </LoadingRegion>
-  );
-}
-
-function LoadingRegion({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="shrink gap-3 overflow-hidden"
-    >
-      {children}
-    </View>
   );
 }
 

@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { WeatherSymbol } from '@/api/types';
+import type { DayPhase } from '@/domain/sun';
 
 import { LANDSCAPE_LAYOUTS } from './landscapeLayouts';
-import { createLandscapePalette, type LandscapePhase } from './landscapePalette';
+import { createLandscapePalette } from './landscapePalette';
 import { LandscapePrecipitation } from './LandscapePrecipitation';
 import { LandscapeSky } from './LandscapeSky';
 import { LandscapeTerrain } from './LandscapeTerrain';
 
 interface LandscapeProps {
   symbol: WeatherSymbol;
-  dayPhase: LandscapePhase;
+  dayPhase: DayPhase;
   variant: keyof typeof LANDSCAPE_LAYOUTS;
 }
 

@@ -11,9 +11,10 @@ import {
 } from 'react-native-svg';
 
 import type { WeatherSymbol } from '@/api/types';
+import type { DayPhase } from '@/domain/sun';
 
 import { SCENE_BOUNDS, type LandscapeLayout } from './landscapeLayouts';
-import type { LandscapePalette, LandscapePhase } from './landscapePalette';
+import type { LandscapePalette } from './landscapePalette';
 import { createScatterPath } from './scatterPath';
 
 const HORIZON_Y = 246;
@@ -30,7 +31,7 @@ const LIGHTNING_PATH = 'M2 182l-15 27h9l-10 27 26-35h-10l10-19Z';
 
 interface LandscapeSkyProps {
   symbol: WeatherSymbol;
-  dayPhase: LandscapePhase;
+  dayPhase: DayPhase;
   palette: LandscapePalette;
   layout: LandscapeLayout;
 }

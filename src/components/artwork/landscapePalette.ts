@@ -1,6 +1,6 @@
 import type { WeatherSymbol } from '@/api/types';
+import type { DayPhase } from '@/domain/sun';
 
-export type LandscapePhase = 'day' | 'dusk' | 'night';
 type SkyCondition = 'clear' | 'cloudy' | 'rain' | 'snow' | 'fog' | 'thunder';
 
 const SKY_CONDITIONS: Record<WeatherSymbol, SkyCondition> = {
@@ -18,7 +18,7 @@ const SKY_CONDITIONS: Record<WeatherSymbol, SkyCondition> = {
 type SkyColors = readonly [zenith: string, middle: string, horizon: string];
 
 // The screen's header is drawn over zenith and middle, so both keep 4.5:1 against white.
-const SKY_COLORS: Record<SkyCondition, Record<LandscapePhase, SkyColors>> = {
+const SKY_COLORS: Record<SkyCondition, Record<DayPhase, SkyColors>> = {
   clear: {
     day: ['#0F47A6', '#1F68C9', '#B5E3FA'],
     dusk: ['#1F2260', '#83487F', '#FFB266'],
@@ -62,7 +62,7 @@ const HAZE_RATIOS: Record<SkyCondition, number> = {
 };
 
 /** The fraction of the zenith's colour that every surface takes for lack of light. */
-const PHASE_SHADE_RATIOS: Record<LandscapePhase, number> = { day: 0, dusk: 0.3, night: 0.55 };
+const PHASE_SHADE_RATIOS: Record<DayPhase, number> = { day: 0, dusk: 0.3, night: 0.55 };
 const OVERCAST_SHADE_RATIOS: Record<SkyCondition, number> = {
   clear: 0,
   cloudy: 0.2,
@@ -84,7 +84,7 @@ function mixColors(baseColor: string, addedColor: string, addedRatio: number): s
 /** `backgroundDimRatio` moves the sky and the distant terrain towards the zenith's colour. */
 export function createLandscapePalette(
   symbol: WeatherSymbol,
-  dayPhase: LandscapePhase,
+  dayPhase: DayPhase,
   backgroundDimRatio: number,
 ) {
   const condition = SKY_CONDITIONS[symbol];

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingRegion } from '@/components/ui/LoadingRegion';
+import { RetryButton } from '@/components/ui/RetryButton';
 import type { ForecastQuery } from '@/hooks/useForecast';
 
 interface ForecastFallbackProps {
@@ -17,11 +17,7 @@ export function ForecastFallback({ query, skeleton }: ForecastFallbackProps): Re
   const { t } = useTranslation();
 
   if (query.isPending || query.isFetching) {
-    return (
-      <View accessible role="progressbar" aria-label={t('common.loading')}>
-        {skeleton}
-      </View>
-    );
+    return <LoadingRegion>{skeleton}</LoadingRegion>;
   }
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
@@ -30,12 +26,7 @@ export function ForecastFallback({ query, skeleton }: ForecastFallbackProps): Re
       title={t('forecast.expiredTitle')}
       message={t('forecast.expiredMessage')}
     >
-      <Button
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={() => query.refetch()}
-      />
+      <RetryButton onRetry={query.refetch} />
     </EmptyState>
   );
 }

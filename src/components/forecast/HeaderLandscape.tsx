@@ -27,7 +27,7 @@ export function HeaderLandscape({
 }: HeaderLandscapeProps): ReactElement {
   const insets = useSafeAreaInsets();
   const now = useNow();
-  // Grey cloud promises nothing while the weather is unknown.
+  // `cloudy` is the neutral scene while the weather is unknown.
   const symbol = (forecast && findStepAt(forecast, now)?.symbol) ?? 'cloudy';
   const collapseStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),

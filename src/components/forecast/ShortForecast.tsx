@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'r
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { findStepAt, type StepHours } from '@/domain/forecastSteps';
+import { findStepAt, STEP_HOURS_OPTIONS, type StepHours } from '@/domain/forecastSteps';
 import type { Target } from '@/domain/target';
 import { HOUR_MS } from '@/domain/time';
 import type { CollapsingHeader } from '@/hooks/useCollapsingHeader';
@@ -13,8 +13,6 @@ import { useNow } from '@/stores/clock';
 import { ChartPanel } from './chart/ChartPanel';
 import { ConditionTiles } from './ConditionTiles';
 import { ForecastTable } from './table/ForecastTable';
-
-const STEP_OPTIONS = [3, 1] as const;
 
 interface ShortForecastProps {
   query: ForecastQuery;
@@ -44,7 +42,7 @@ export function ShortForecast({
   const stepToggle = (
     <SegmentedControl
       label={t('forecast.stepLabel')}
-      options={STEP_OPTIONS.map((value) => ({
+      options={STEP_HOURS_OPTIONS.map((value) => ({
         value,
         label: t('forecast.stepHours', { hours: value }),
       }))}

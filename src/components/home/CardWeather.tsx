@@ -32,7 +32,7 @@ export function CardWeather({
         <WeatherIcon symbol={step.symbol} isNight={isNight} size={30} />
         <AppText className="shrink">{t(`weather.symbols.${step.symbol}`)}</AppText>
       </View>
-      {/* A pill that wraps goes above, so the coloured numbers stay on the darkest ground. */}
+      {/* A pill that wraps goes above, so the coloured numbers stay on the darkest background. */}
       <View className="mt-2 min-h-[26px] flex-row flex-wrap-reverse items-center gap-x-2.5 gap-y-1.5">
         <View className="shrink grow flex-row flex-wrap gap-x-2.5">
           <Reading

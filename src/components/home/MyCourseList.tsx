@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { ForecastCredit } from '@/components/forecast/ForecastCredit';
 import { ComparisonLink } from '@/components/round/ComparisonLink';
 import { HomeRoundsSection } from '@/components/round/HomeRoundsSection';
+import { useRefetchForecasts } from '@/hooks/useForecast';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Bookmark } from '@/stores/bookmarks';
 
@@ -20,12 +20,9 @@ function renderCard({ item }: ListRenderItemInfo<Bookmark>): ReactElement {
 }
 
 export function MyCourseList({ bookmarks }: { bookmarks: Bookmark[] }): ReactElement {
-  const queryClient = useQueryClient();
   const listRef = useRef<FlatList<Bookmark>>(null);
   useScrollToTop(listRef);
-  const refreshControl = usePullToRefresh(() =>
-    queryClient.refetchQueries({ queryKey: ['forecast'], type: 'active' }),
-  );
+  const refreshControl = usePullToRefresh(useRefetchForecasts());
 
   return (
     <FlatList

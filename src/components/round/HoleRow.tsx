@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { WeatherIcon } from '@/components/artwork/WeatherIcon';
 import { WindArrow } from '@/components/forecast/WindArrow';
 import { AppText } from '@/components/ui/AppText';
-import type { Coordinate } from '@/domain/geo';
+import { type Coordinate, toDegrees } from '@/domain/geo';
 import type { HoleWind } from '@/domain/holeWind';
 import type { HoleForecast } from '@/domain/roundForecast';
 import { isNightAt } from '@/domain/sun';
@@ -74,5 +74,5 @@ export function HoleRow({
 
 /** Returns where the wind comes from with the green straight ahead, at 0°. */
 function getRelativeFromDeg({ headwindMs, crosswindMs }: HoleWind): number {
-  return (Math.atan2(crosswindMs, headwindMs) * 180) / Math.PI;
+  return toDegrees(Math.atan2(crosswindMs, headwindMs));
 }

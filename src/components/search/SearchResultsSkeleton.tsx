@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LoadingRegion } from '@/components/ui/LoadingRegion';
 import { Skeleton } from '@/components/ui/Skeleton';
 
 const NAME_WIDTH_CLASS_NAMES = ['w-3/5', 'w-2/5', 'w-4/5', 'w-1/2'];
 
 export function SearchResultsSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="px-4 pt-6">
+    <LoadingRegion className="px-4 pt-6">
       {NAME_WIDTH_CLASS_NAMES.map((widthClassName) => (
         <View key={widthClassName} className="h-16 flex-row items-center gap-3">
           <Skeleton className="h-10 w-10 rounded-full" />
@@ -19,6 +18,6 @@ export function SearchResultsSkeleton(): ReactElement {
           </View>
         </View>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { STEP_HOURS_OPTIONS } from '@/domain/forecastSteps';
 import {
   TEMPERATURE_UNIT_LABELS,
   TEMPERATURE_UNITS,
@@ -13,7 +14,6 @@ import { colors, tabColors } from '@/theme';
 import { ChoiceRow } from './ChoiceRow';
 import { SettingsSection } from './SettingsSection';
 
-const STEP_HOURS = [3, 1] as const;
 const LANGUAGES = ['system', 'ja', 'en'] as const;
 
 export function DisplaySettings(): ReactElement {
@@ -45,7 +45,7 @@ export function DisplaySettings(): ReactElement {
         icon="clock-outline"
         iconColor={colors.rain}
         label={t('settings.defaultStep')}
-        options={STEP_HOURS.map((value) => ({
+        options={STEP_HOURS_OPTIONS.map((value) => ({
           value,
           label: t('forecast.stepHours', { hours: value }),
         }))}

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { colors, fontFamilies, type FontWeight, textStyles, type TextVariant } from '@/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: string;

@@ -5,9 +5,9 @@ import { getErrorKind } from '@/api/ApiError';
 import { useRetryCountdown } from '@/hooks/useRetryCountdown';
 import { colors } from '@/theme';
 
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
+import { RetryButton } from './RetryButton';
 
 interface ErrorStateProps {
   error: Error;
@@ -47,13 +47,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
 
   return (
     <EmptyState {...describeError()} color={colors.warning}>
-      <Button
-        variant="secondary"
-        icon="refresh"
-        label={t('retry')}
-        disabled={seconds > 0}
-        onPress={() => onRetry()}
-      />
+      <RetryButton onRetry={onRetry} disabled={seconds > 0} />
     </EmptyState>
   );
 }

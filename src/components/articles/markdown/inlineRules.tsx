@@ -2,7 +2,7 @@ import { Text } from 'react-native';
 import { type ASTNode, hasParents, type RenderRules } from 'react-native-markdown-display';
 
 import { AppText, applyJapaneseFont } from '@/components/ui/AppText';
-import { openWebLink } from '@/services/openWebLink';
+import { isWebUrl, openWebLink } from '@/services/openWebLink';
 import { colors, fontFamilies, tabColors } from '@/theme';
 
 import { getTypography } from './typography';
@@ -48,7 +48,7 @@ export function createInlineRules(isJapanese: boolean): RenderRules {
       </Text>
     ),
     link: ({ key, attributes: { href } }, children) =>
-      /^https?:\/\//i.test(href) ? (
+      isWebUrl(href) ? (
         <Text key={key} role="link" style={LINK_STYLE} onPress={() => openWebLink(href)}>
           {children}
         </Text>

@@ -3,7 +3,7 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import { applyOpacity, colors, type FontWeight } from '@/theme';
 
-export interface BlockTypography {
+interface BlockTypography {
   weight: FontWeight;
   color: string;
   style: TextStyle;

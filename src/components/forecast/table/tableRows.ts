@@ -12,7 +12,7 @@ type RowContent =
 /** Rows have known heights, so that the list can jump to a day that it has not rendered. */
 export type TableRow = RowContent & { key: string; offset: number; height: number };
 
-export type RowHeights = Record<TableRow['kind'], number>;
+type RowHeights = Record<TableRow['kind'], number>;
 
 const MAX_FONT_SCALE = 2;
 

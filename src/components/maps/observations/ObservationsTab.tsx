@@ -2,10 +2,10 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LastUpdatedBar } from '@/components/ui/LastUpdatedBar';
+import { RetryButton } from '@/components/ui/RetryButton';
 import { hasMeasurement, OBSERVATION_RADIUS_KM } from '@/domain/observations';
 import type { Target } from '@/domain/target';
 import { useObservations } from '@/hooks/useObservations';
@@ -39,12 +39,7 @@ export function ObservationsTab({ target }: { target: Target }): ReactElement {
           title={t('observations.emptyTitle')}
           message={t('observations.emptyMessage', { radiusKm: OBSERVATION_RADIUS_KM })}
         >
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={() => refetch()}
-          />
+          <RetryButton onRetry={refetch} />
         </EmptyState>
       )}
     </ScrollView>

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LoadingRegion } from '@/components/ui/LoadingRegion';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { OBSERVATION_LAYERS } from '@/domain/observations';
 
 export function StationPanelSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2 py-1">
+    <LoadingRegion className="gap-2 py-1">
       <Skeleton className="h-5 w-24 rounded-full" />
       <Skeleton className="h-3 w-36 rounded-full" />
       <View className="flex-row gap-1.5">
@@ -17,6 +16,6 @@ export function StationPanelSkeleton(): ReactElement {
         ))}
       </View>
       <Skeleton className="h-3.5 w-20 rounded-full" />
-    </View>
+    </LoadingRegion>
   );
 }

@@ -6,7 +6,7 @@ import type { ObservationLayer } from '@/domain/observations';
 import { formatPrecipitation, MISSING_VALUE } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 
-export interface MeasurementText {
+interface MeasurementText {
   /** The layer's name or, for wind, also the direction: "Wind NW". */
   title: string;
   /** "5.2 m/s" */

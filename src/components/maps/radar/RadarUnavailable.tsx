@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { RetryButton } from '@/components/ui/RetryButton';
 import { colors } from '@/theme';
 
 import { isConnectionError } from './frameQueue';
@@ -29,7 +29,7 @@ export function RadarUnavailable({ error, onRetry }: RadarUnavailableProps): Rea
           title={t('radar.unavailableTitle')}
           message={t('radar.unavailableMessage')}
         >
-          <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+          <RetryButton onRetry={onRetry} />
         </EmptyState>
       )}
     </ScrollView>

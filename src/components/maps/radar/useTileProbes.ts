@@ -23,7 +23,7 @@ interface TileProbes {
   results: ProbeResults;
   /**
    * Probes the first few of `urlTemplates` whose result is missing or expired. Call it after every
-   * render: each result causes one, and the remaining templates then get their turn.
+   * render: each result causes one, and the remaining templates are then probed.
    */
   probeTemplates: (urlTemplates: string[]) => void;
   clearResults: () => void;

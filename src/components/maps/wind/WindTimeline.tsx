@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ForecastStep } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
+import { LoadingRegion } from '@/components/ui/LoadingRegion';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { getStepTime, groupSteps } from '@/domain/forecastSteps';
 import { isCalm } from '@/domain/holeWind';
@@ -81,20 +82,14 @@ export function WindTimeline({ steps, step, now, onTimeChange }: WindTimelinePro
 }
 
 export function WindTimelineSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="h-[91px] gap-5 pt-1"
-    >
+    <LoadingRegion className="h-[91px] gap-5 pt-1">
       <View className="flex-row justify-between">
         <Skeleton className="h-4 w-32 rounded-full" />
         <Skeleton className="h-4 w-24 rounded-full" />
       </View>
       <Skeleton className="h-1.5 rounded-full" />
-    </View>
+    </LoadingRegion>
   );
 }
 

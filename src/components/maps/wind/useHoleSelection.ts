@@ -4,7 +4,7 @@ import type { Course } from '@/api/types';
 import { type CourseHole, type HoleKey, listSections } from '@/domain/courseHoles';
 import { useCourseHoles } from '@/hooks/useCourseHoles';
 
-export interface HoleSelection {
+interface HoleSelection {
   sections: (string | null)[];
   section: string | null;
   /** The holes of `section`. */

@@ -15,7 +15,7 @@ import {
 import { removeSavedHole, saveHole } from '@/stores/savedHoles';
 import { showToast } from '@/stores/toast';
 
-export interface ShotDraft {
+interface ShotDraft {
   points: ShotPoints;
   /** The saved hole that the line started from. */
   editedHole?: CourseHole;

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
@@ -13,6 +12,7 @@ import { ForecastCredit } from '@/components/forecast/ForecastCredit';
 import { AppText } from '@/components/ui/AppText';
 import { classifyDay } from '@/domain/calendar';
 import { formatMonthDay } from '@/domain/time';
+import { useRefetchForecasts } from '@/hooks/useForecast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { applyOpacity, colors, dayColors } from '@/theme';
@@ -30,7 +30,6 @@ interface ComparisonGridProps {
 /** Courses down and days across. Only the rows on or near the screen request a forecast. */
 export function ComparisonGrid({ courses, dayStarts }: ComparisonGridProps): ReactElement {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const { width, fontScale } = useWindowDimensions();
   const visibleWidth = width - 2 * SIDE_PADDING;
   const columnWidth = Math.max(
@@ -38,9 +37,7 @@ export function ComparisonGrid({ courses, dayStarts }: ComparisonGridProps): Rea
     COLUMN_WIDTH,
     visibleWidth / dayStarts.length,
   );
-  const refreshControl = usePullToRefresh(() =>
-    queryClient.refetchQueries({ queryKey: ['forecast'], type: 'active' }),
-  );
+  const refreshControl = usePullToRefresh(useRefetchForecasts());
 
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
