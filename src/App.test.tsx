@@ -2,7 +2,7 @@ import { createStubState } from '@dev/stub-server/state';
 import { openDeepLink, setAppState, setNetworkConnected } from '@dev/testing/device';
 import { createForecastSet } from '@dev/testing/forecastFactories';
 import { advanceTime, renderApp, restartApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiClient } from '@/api/client';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -63,7 +63,7 @@ describe('a cached forecast', () => {
 
   it('starts at the current hour and dates the bar on the next morning', async () => {
     await viewForecast('2027-01-15T21:00:00+09:00');
-    updateSettings({ defaultStep: 1 });
+    await act(() => updateSettings({ defaultStep: 1 }));
 
     await restartApp({
       path,
