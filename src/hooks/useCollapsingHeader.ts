@@ -15,23 +15,25 @@ export interface CollapsingHeader {
   /** The height of the part that scrolls away. */
   height: number;
   setHeight: (height: number) => void;
+  /** The space to leave at the top of the list. */
+  listInset: number;
   /** 0 expanded, 1 collapsed. */
   progress: SharedValue<number>;
   /** For the list whose scrolling collapses the header. */
   onScroll: ScrollHandlerProcessed;
 }
 
-/** `isForcedCollapsed` collapses the header for content that has no list to do so. */
+/** `isForcedCollapsed` collapses the header whatever the list's scroll position. */
 export function useCollapsingHeader(isForcedCollapsed = false): CollapsingHeader {
   const [height, setHeight] = useState(ESTIMATED_HEIGHT);
   const progress = useSharedValue(Number(isForcedCollapsed));
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    progress.set(clamp(contentOffset.y / height, 0, 1));
+    if (!isForcedCollapsed) progress.set(clamp(contentOffset.y / height, 0, 1));
   });
 
   useEffect(() => {
     progress.set(withTiming(Number(isForcedCollapsed), TRANSITION));
   }, [isForcedCollapsed, progress]);
 
-  return { height, setHeight, progress, onScroll };
+  return { height, setHeight, listInset: isForcedCollapsed ? 0 : height, progress, onScroll };
 }

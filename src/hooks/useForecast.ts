@@ -11,6 +11,11 @@ const FORECAST_MAX_AGE_MS = 30 * MINUTE_MS;
 
 export type ForecastQuery = UseQueryResult<ForecastSet>;
 
+/** Stays true during a retry, until a forecast arrives. */
+export function isForecastUnavailable(query: ForecastQuery): boolean {
+  return !query.data && query.errorUpdateCount > 0;
+}
+
 export function useForecast(
   target: TargetKey,
   model: ForecastModel,

@@ -10,7 +10,7 @@ import type { RoundPlan } from '@/domain/roundPlan';
 import { HOUR_MS } from '@/domain/time';
 import { useNow } from '@/stores/clock';
 
-import { type ForecastQuery, useForecast } from './useForecast';
+import { type ForecastQuery, isForecastUnavailable, useForecast } from './useForecast';
 
 /** Uses the short model when it covers the whole round, and otherwise the extended one. */
 export function useRoundForecast(
@@ -20,9 +20,9 @@ export function useRoundForecast(
   const target = { targetType: 'course', targetId: courseId } as const;
   const isNear = isWithinShortRange(plan, useNow(HOUR_MS));
   const shortQuery = useForecast(target, 'short', { enabled: isNear });
-  const hasShortFailed = shortQuery.errorUpdateCount > 0;
   const usesShort =
-    isNear && (shortQuery.data ? coversRound(shortQuery.data, plan) : !hasShortFailed);
+    isNear &&
+    (shortQuery.data ? coversRound(shortQuery.data, plan) : !isForecastUnavailable(shortQuery));
   const extendedQuery = useForecast(target, 'extended', { enabled: !usesShort });
 
   const query = usesShort ? shortQuery : extendedQuery;

@@ -22,7 +22,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { createCourseTarget } from '@/domain/target';
 import { useCourse, usePrefecture } from '@/hooks/useCatalogue';
 import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
-import { useForecast } from '@/hooks/useForecast';
+import { isForecastUnavailable, useForecast } from '@/hooks/useForecast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecordView } from '@/hooks/useRecordView';
 import { COURSE_TABS, type CourseTab, type RootScreenProps } from '@/navigators/routes';
@@ -65,7 +65,7 @@ function CourseDetail({ course, tab, onTabChange }: CourseDetailProps): ReactEle
 
   // The chip answers in the tap's frame; the tab's content follows without blocking it.
   const shownTab = useDeferredValue(tab);
-  const header = useCollapsingHeader(shownTab !== 'short');
+  const header = useCollapsingHeader(shownTab !== 'short' || isForecastUnavailable(query));
   const showsMap = shownTab !== 'short' && shownTab !== 'extended';
 
   return (

@@ -16,7 +16,7 @@ import { getOfficeHostCode } from '@/domain/remoteOffices';
 import type { Target } from '@/domain/target';
 import { useMunicipality, usePrefecture, useTarget } from '@/hooks/useCatalogue';
 import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
-import { useForecast } from '@/hooks/useForecast';
+import { isForecastUnavailable, useForecast } from '@/hooks/useForecast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecordView } from '@/hooks/useRecordView';
 import type { RootScreenProps } from '@/navigators/routes';
@@ -37,7 +37,7 @@ function MunicipalityDetail({ target }: { target: Target }): ReactElement {
   const prefecture = usePrefecture(target.prefectureCode);
   const officeHost = useMunicipality(getOfficeHostCode(target.targetId));
   const query = useForecast(target, 'short');
-  const header = useCollapsingHeader();
+  const header = useCollapsingHeader(isForecastUnavailable(query));
   useRecordView(target);
 
   const remoteOfficeNotice = officeHost && officeHost.code !== target.targetId && (

@@ -14,7 +14,7 @@ interface CollapsingLayoutProps {
   heroAction?: ReactNode;
   /** Follows the hero up and then stays. */
   toolbar: ReactNode;
-  /** A list that starts with `header.height` of empty space, or any content once collapsed. */
+  /** A list that starts with `header.listInset` of empty space, or any content once collapsed. */
   children: ReactNode;
 }
 

@@ -56,7 +56,7 @@ export function ShortForecast({
       query={query}
       target={target}
       rows={rows}
-      topInset={header.height}
+      topInset={header.listInset}
       onScroll={header.onScroll}
       header={
         <>

@@ -58,7 +58,7 @@ export function HoleRow({
         {direction}
       </AppText>
       {step && (
-        <View className="flex-row items-center">
+        <View className="ml-auto flex-row items-center gap-0.5">
           <WindArrow
             windMs={step.windMs}
             windFromDeg={wind ? getRelativeFromDeg(wind) : step.windFromDeg}

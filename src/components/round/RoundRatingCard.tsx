@@ -58,7 +58,7 @@ export function RoundRatingCard({
         <AppText>{describeWind(round)}</AppText>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <AppText variant="caption" color={colors.muted}>
+        <AppText variant="caption" color={colors.muted} className="shrink">
           {t(`round.models.${forecast.model}`)}
         </AppText>
         <IssueTime forecast={forecast} />

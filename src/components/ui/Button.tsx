@@ -12,6 +12,9 @@ const VARIANTS = {
   destructive: { surfaceClassName: 'bg-danger', color: colors.canvas },
 };
 
+/** Small buttons share a row with a title. */
+const MAX_SMALL_FONT_SCALE = 1.4;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -46,6 +49,7 @@ export function Button({
         variant={isSmall ? 'label' : 'body'}
         weight="bold"
         color={color}
+        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : 2}
         className="shrink text-center"
       >
         {label}

@@ -40,9 +40,9 @@ export const round: typeof ja = {
     },
     wind: {
       light: 'The wind stays light.',
-      rising: 'A wind from the {{direction}} picks up later in the round.',
-      falling: 'A wind from the {{direction}} eases later in the round.',
-      steady: 'The wind is from the {{direction}}, up to {{speed}}.',
+      rising: 'The {{direction}} wind picks up later in the round.',
+      falling: 'The {{direction}} wind eases later in the round.',
+      steady: 'The {{direction}} wind reaches {{speed}}.',
     },
   },
   models: {
@@ -110,7 +110,7 @@ export const round: typeof ja = {
   courseUnlisted: 'This course is no longer listed',
   comparison: {
     title: 'Find the best day',
-    subtitle: 'My Course over the next 14 days',
+    subtitle: 'My Course, next 14 days',
     allDays: 'All days',
     daysOff: 'Weekends and holidays',
     note: 'Rated for 7:00–16:00 from the overseas model.',

@@ -50,6 +50,6 @@ export const weather: typeof ja = {
     chill: 'Chilly',
     fog: 'Fog',
   },
-  twoReasons: '{{first}}, {{second}}',
+  twoReasons: '{{first}} + {{second}}',
   credit: 'Adapted from Open-Meteo.com',
 };

@@ -8,10 +8,13 @@ import { Panel } from '@/components/ui/Panel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { StepHours } from '@/domain/forecastSteps';
 import type { Target } from '@/domain/target';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { IssueTime } from '../IssueTime';
 import { CHART_LAYOUT } from './chartLayout';
 import { ForecastChart } from './ForecastChart';
+
+const MIN_TITLE_WIDTH = 112;
 
 interface ChartPanelProps {
   /** Undefined while loading. */
@@ -30,10 +33,14 @@ export function ChartPanel({
   control,
 }: ChartPanelProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Panel className="mb-2.5 gap-2 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-3">
-        <View className="min-h-11 min-w-28 flex-1 justify-center pl-1">
+        <View
+          className="min-h-11 flex-1 justify-center pl-1"
+          style={{ minWidth: isLargeText ? '90%' : MIN_TITLE_WIDTH }}
+        >
           <AppText role="heading" weight="bold">
             {t('forecast.chartTitle')}
           </AppText>
