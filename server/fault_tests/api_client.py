@@ -22,7 +22,8 @@ class PendingRequest:
 
     def __init__(self, port, path):
         self._connection = HTTPConnection("127.0.0.1", port, timeout=TIMEOUT_SECONDS)
-        self._connection.request("GET", path, headers=PROXY_HEADERS | {"Connection": "close"})
+        # After "Connection: close", gunicorn's event loop would block until the response is read.
+        self._connection.request("GET", path, headers=PROXY_HEADERS)
 
     def read_response(self):
         with closing(self._connection):
