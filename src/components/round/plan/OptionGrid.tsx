@@ -29,7 +29,7 @@ export function OptionGrid({ title, options, columnCount }: OptionGridProps): Re
           {title}
         </AppText>
       )}
-      <View className="-m-[1.5px] flex-row flex-wrap">
+      <View className="-mx-1 flex-row flex-wrap">
         {options.map(({ label, description = label, color, isSelected, onSelect }) => (
           <View key={label} className="p-[1.5px]" style={{ minWidth: `${99.9 / columnCount}%` }}>
             <Chip
