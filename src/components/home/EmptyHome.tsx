@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/artwork/Landscape';
 import { createLandscapePalette } from '@/components/artwork/landscapePalette';
+import { ForecastCredit } from '@/components/forecast/ForecastCredit';
 import { HomeRoundsSection } from '@/components/round/HomeRoundsSection';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +35,7 @@ export function EmptyHome({ onAddCourse }: { onAddCourse: () => void }): ReactEl
           </AppText>
         </View>
         <View className="-mt-7 px-4 pb-4">
-          <HomeRoundsSection />
+          <HomeRoundsSection footer={<ForecastCredit />} />
           <View className="gap-1.5 pb-5">
             <AppText role="heading" variant="headline" className="text-center">
               {t('home.emptyTitle')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,8 @@ import { colors } from '@/theme';
 
 import { SavedRoundCard } from './SavedRoundCard';
 
-export function HomeRoundsSection(): ReactElement | null {
+/** `footer` follows the rounds, and is omitted with them. */
+export function HomeRoundsSection({ footer }: { footer?: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
   const rounds = selectUpcomingRounds(
     useRoundsStore((state) => state.rounds),
@@ -25,6 +26,7 @@ export function HomeRoundsSection(): ReactElement | null {
       {rounds.map((round) => (
         <SavedRoundCard key={round.id} savedRound={round} />
       ))}
+      {footer}
     </View>
   );
 }
