@@ -1,6 +1,7 @@
 import type { WebSocketRoute } from '@playwright/test';
 
 import { expect, test } from './harness';
+import { countOverlaps } from './harness/countOverlaps';
 
 test.use({ locale: 'en-US', viewport: { width: 320, height: 568 } });
 
@@ -12,20 +13,7 @@ test('station markers from the server do not overlap in Kanto at 320 pt', async 
     const markers = page.getByRole('button', { name: `, ${layer}` });
     await expect(markers.nth(4)).toBeVisible();
 
-    const rects = await markers.evaluateAll((elements) =>
-      elements.map((element) => element.getBoundingClientRect().toJSON()),
-    );
-    const overlappingRects = rects.filter((rect) =>
-      rects.some(
-        (other) =>
-          other !== rect &&
-          rect.left < other.right &&
-          other.left < rect.right &&
-          rect.top < other.bottom &&
-          other.top < rect.bottom,
-      ),
-    );
-    expect(overlappingRects).toEqual([]);
+    expect(await countOverlaps(markers)).toBe(0);
   }
 });
 

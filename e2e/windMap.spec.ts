@@ -1,29 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './harness';
+import { countOverlaps } from './harness/countOverlaps';
 
 const KASUMIGASEKI = '/course/c00468?tab=windMap';
 const HIRONO = '/course/c01293?tab=windMap';
 const COURSE_WITHOUT_HOLES = '/course/c00001?tab=windMap';
 
 const getHoleLabels = (page: Page) => page.getByRole('button', { name: /^(\d+番|Hole \d+)/ });
-
-async function countOverlappingLabels(page: Page): Promise<number> {
-  const rects = await getHoleLabels(page).evaluateAll((labels) =>
-    labels.map((label) => label.getBoundingClientRect().toJSON()),
-  );
-  return rects.filter((rect, index) =>
-    rects
-      .slice(index + 1)
-      .some(
-        (other) =>
-          rect.left < other.right &&
-          other.left < rect.right &&
-          rect.top < other.bottom &&
-          other.top < rect.bottom,
-      ),
-  ).length;
-}
 
 test.beforeEach(({ api }) => api.useScenario('seasonal'));
 
@@ -37,7 +21,7 @@ for (const locale of ['ja-JP', 'en-US']) {
         await expect(page.getByRole('slider')).toBeVisible();
 
         await expect(getHoleLabels(page)).toHaveCount(18);
-        expect(await countOverlappingLabels(page)).toBe(0);
+        expect(await countOverlaps(getHoleLabels(page))).toBe(0);
       });
     }
   });
